@@ -1,0 +1,25 @@
+"""Appearance of the staff admin."""
+
+UNFOLD = {
+    "SITE_TITLE": "Seatmate",
+    "SITE_HEADER": "Seatmate",
+    "SITE_SUBHEADER": "Back office",
+    "SITE_SYMBOL": "directions_bus",
+    "SITE_URL": None,
+    "BORDER_RADIUS": "10px",
+    "COLORS": {
+        "primary": {
+            "50": "#f0f8f4",
+            "100": "#e0f1e8",
+            "200": "#b8e3cf",
+            "300": "#82d3b1",
+            "400": "#5ccb9f",
+            "500": "#44c391",
+            "600": "#0a8058",
+            "700": "#0a6f4d",
+            "800": "#0b593f",
+            "900": "#163528",
+            "950": "#062419",
+        }
+    },
+}

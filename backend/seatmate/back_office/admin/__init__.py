@@ -1,0 +1,3 @@
+from seatmate.back_office.admin import tours, trips, vehicles
+
+__all__ = ["tours", "trips", "vehicles"]

@@ -1,0 +1,7 @@
+from django.urls import path
+
+from seatmate.customers import views
+
+urlpatterns = [
+    path("profile", views.ProfileView.as_view()),
+]

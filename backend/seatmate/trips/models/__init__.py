@@ -1,0 +1,14 @@
+from seatmate.trips.models.documents import Document
+from seatmate.trips.models.tours import MeetingPoint, Tour, Vehicle
+from seatmate.trips.models.trips import Participant, Trip, TripAccess, TripStatus
+
+__all__ = [
+    "Document",
+    "MeetingPoint",
+    "Participant",
+    "Tour",
+    "Trip",
+    "TripAccess",
+    "TripStatus",
+    "Vehicle",
+]
