@@ -1,0 +1,5 @@
+import type { Language } from '../lib/language';
+
+export interface Locale {
+  getLanguage(): Language;
+}

@@ -1,0 +1,29 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+
+import type { Services } from '../Services';
+import { readBuildConfig } from './config';
+import { nativeDialogs } from './dialogs';
+import { nativeFiles } from './files';
+import { GoogleMapView } from './GoogleMapView';
+import { nativeKeychain } from './keychain';
+import { nativeLocale } from './locale';
+import { NativePdfView } from './NativePdfView';
+import { createNativeNetwork } from './network';
+import { nativeAppearance, nativeLifecycle, nativeLinking } from './system';
+
+export function createNativeServices(): Services {
+  const { apiUrl, hasMapsKey } = readBuildConfig();
+  return {
+    appearance: nativeAppearance,
+    dialogs: nativeDialogs,
+    files: nativeFiles,
+    keychain: nativeKeychain,
+    lifecycle: nativeLifecycle,
+    linking: nativeLinking,
+    locale: nativeLocale,
+    network: createNativeNetwork(apiUrl),
+    storage: createAsyncStorage('seatmate'),
+    MapView: hasMapsKey ? GoogleMapView : null,
+    PdfView: NativePdfView,
+  };
+}

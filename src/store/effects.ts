@@ -1,0 +1,35 @@
+import { buffers, eventChannel } from 'redux-saga';
+import { call, type SagaGenerator, take } from 'typed-redux-saga';
+
+import type { Unsubscribe } from '../lib/Emitter';
+
+/** Runs `handleEvent` for each event of a service, in order, until the saga is cancelled. */
+export function* watchEvents<Event>(
+  subscribe: (listener: (event: Event) => void) => Unsubscribe,
+  handleEvent: (event: Event) => SagaGenerator<unknown>,
+): SagaGenerator<void> {
+  const channel = eventChannel<{ event: Event }>(
+    emit => subscribe(event => emit({ event })),
+    buffers.expanding(),
+  );
+  try {
+    while (true) {
+      const { event } = yield* take(channel);
+      yield* handleEvent(event);
+    }
+  } finally {
+    channel.close();
+  }
+}
+
+/** Calls `run` with a signal that aborts when the saga is cancelled. */
+export function* callAbortable<Result>(
+  run: (signal: AbortSignal) => Promise<Result>,
+): SagaGenerator<Result> {
+  const controller = new AbortController();
+  try {
+    return (yield* call(run, controller.signal)) as Result;
+  } finally {
+    controller.abort();
+  }
+}
