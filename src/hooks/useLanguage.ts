@@ -1,0 +1,7 @@
+import { useTranslation } from 'react-i18next';
+
+import { chooseLanguage, type Language } from '../lib/language';
+
+export function useLanguage(): Language {
+  return chooseLanguage([useTranslation().i18n.language]);
+}

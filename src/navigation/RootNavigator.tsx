@@ -1,0 +1,56 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { useAppSelector } from '../hooks/useStore';
+import { CreateAccountScreen } from '../screens/auth/CreateAccountScreen';
+import { ForgotPasswordScreen } from '../screens/auth/ForgotPasswordScreen';
+import { SignInScreen } from '../screens/auth/SignInScreen';
+import { DocumentViewerScreen } from '../screens/documents/DocumentViewerScreen';
+import { EmergencyScreen } from '../screens/emergency/EmergencyScreen';
+import { LaunchScreen } from '../screens/launch/LaunchScreen';
+import { LinkBookingScreen } from '../screens/linking/LinkBookingScreen';
+import { VerifyBookerScreen } from '../screens/linking/VerifyBookerScreen';
+import { selectIsSignedIn } from '../store/session/selectors';
+import { useTheme } from '../theme/theme';
+import { buildNavigationTheme } from './navigationTheme';
+import { TabNavigator } from './TabNavigator';
+import type { RootStackParams } from './types';
+
+const Stack = createNativeStackNavigator<RootStackParams>();
+
+export function RootNavigator() {
+  const theme = useTheme();
+  const isRestored = useAppSelector(state => state.persistence.restoreStatus === 'restored');
+  const isSignedIn = useAppSelector(selectIsSignedIn);
+
+  if (!isRestored) {
+    return <LaunchScreen />;
+  }
+  return (
+    <NavigationContainer theme={buildNavigationTheme(theme)}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {isSignedIn ? (
+          <>
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="LinkBooking" component={LinkBookingScreen} />
+            <Stack.Screen name="VerifyBooker" component={VerifyBookerScreen} />
+            <Stack.Screen name="DocumentViewer" component={DocumentViewerScreen} />
+          </>
+        ) : (
+          <>
+            <Stack.Screen name="SignIn" component={SignInScreen} />
+            <Stack.Screen name="CreateAccount" component={CreateAccountScreen} />
+            <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
+          </>
+        )}
+        {/* Without the key, Emergency would remain as the only route when the session expires. */}
+        <Stack.Screen
+          name="Emergency"
+          component={EmergencyScreen}
+          navigationKey={String(isSignedIn)}
+          options={{ animation: 'fade_from_bottom' }}
+        />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,19 @@
+import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+
+import { MoreStack } from './stacks/MoreStack';
+import { TripsStack } from './stacks/TripsStack';
+import { TabBar } from './TabBar';
+import type { TabParams } from './types';
+
+const Tabs = createBottomTabNavigator<TabParams>();
+
+const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
+
+export function TabNavigator() {
+  return (
+    <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+      <Tabs.Screen name="TripsTab" component={TripsStack} />
+      <Tabs.Screen name="MoreTab" component={MoreStack} />
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,18 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { DocumentsScreen } from '../../screens/documents/DocumentsScreen';
+import { TripDetailScreen } from '../../screens/tripDetail/TripDetailScreen';
+import { TripsScreen } from '../../screens/trips/TripsScreen';
+import type { TripsStackParams } from '../types';
+
+const Stack = createNativeStackNavigator<TripsStackParams>();
+
+export function TripsStack() {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Trips" component={TripsScreen} />
+      <Stack.Screen name="TripDetail" component={TripDetailScreen} />
+      <Stack.Screen name="Documents" component={DocumentsScreen} />
+    </Stack.Navigator>
+  );
+}

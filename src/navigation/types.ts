@@ -1,0 +1,48 @@
+import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native';
+
+interface TripParams {
+  tripId: string;
+}
+
+export type TripsStackParams = {
+  Trips: undefined;
+  TripDetail: TripParams;
+  Documents: TripParams;
+};
+
+export type MoreStackParams = {
+  More: undefined;
+};
+
+export type TabParams = {
+  TripsTab: NavigatorScreenParams<TripsStackParams> | undefined;
+  JournalTab: undefined;
+  BusTab: undefined;
+  OffersTab: undefined;
+  MoreTab: NavigatorScreenParams<MoreStackParams> | undefined;
+};
+
+/** Screens of the root stack cover the tab bar. */
+export type RootStackParams = {
+  SignIn: undefined;
+  CreateAccount: { email: string };
+  ForgotPassword: { email: string };
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  LinkBooking: undefined;
+  VerifyBooker: TripParams;
+  DocumentViewer: { documentId: string };
+  Emergency: TripParams;
+};
+
+type AllRouteParams = RootStackParams & TabParams & TripsStackParams & MoreStackParams;
+
+export interface ScreenProps<Name extends keyof AllRouteParams> {
+  route: RouteProp<AllRouteParams, Name>;
+}
+
+declare global {
+  namespace ReactNavigation {
+    // An action bubbles up from the screen's own stack. A screen of another tab needs nested params.
+    interface RootParamList extends AllRouteParams {}
+  }
+}

@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { IconTile } from '../../components/IconTile';
+import { ListItem } from '../../components/ListItem';
+import { Screen } from '../../components/Screen';
+import { ScrollContent } from '../../components/ScrollContent';
+import { Text } from '../../components/Text';
+import { useExternalApps } from '../../hooks/useExternalApps';
+import { useAppSelector } from '../../hooks/useStore';
+import type { ScreenProps } from '../../navigation/types';
+import { selectOperator } from '../../store/operator/resource';
+import { selectTrip } from '../../store/trips/selectors';
+import { CallButton } from './CallButton';
+
+const GENERAL_EMERGENCY_NUMBER = '112';
+
+export function EmergencyScreen({ route }: ScreenProps<'Emergency'>) {
+  const { t } = useTranslation();
+  const { dialNumber } = useExternalApps();
+  const trip = useAppSelector(state => selectTrip(state, route.params.tripId));
+  const operator = useAppSelector(selectOperator);
+
+  return (
+    <Screen title={t('emergency.title')} subtitle={trip?.title} exit="close" isSosHidden>
+      <ScrollContent>
+        {trip && (
+          <CallButton
+            label={
+              operator
+                ? t('emergency.callNamedOperator', { name: operator.name })
+                : t('emergency.callOperator')
+            }
+            phoneNumber={trip.emergencyPhone}
+            onPress={() => dialNumber(trip.emergencyPhone)}
+          />
+        )}
+        <Card>
+          <ListItem
+            leading={<IconTile icon="ambulance" tone="danger" />}
+            title={t('emergency.callNumber', { number: GENERAL_EMERGENCY_NUMBER })}
+            subtitle={t('emergency.generalServices')}
+            trailing={<Icon name="phone-outline" color="textSecondary" />}
+            onPress={() => dialNumber(GENERAL_EMERGENCY_NUMBER)}
+          />
+        </Card>
+        <Text variant="secondary" color="textSecondary" align="center">
+          {t('emergency.worksOffline')}
+        </Text>
+      </ScrollContent>
+    </Screen>
+  );
+}

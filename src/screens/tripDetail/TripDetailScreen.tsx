@@ -1,0 +1,63 @@
+import { useState } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { MissingContentScreen } from '../../components/MissingContentScreen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { StatusBarScrim } from '../../components/StatusBarScrim';
+import { useContentStyle } from '../../hooks/useContentStyle';
+import { useRefreshControl } from '../../hooks/useRefreshControl';
+import { useAppSelector } from '../../hooks/useStore';
+import type { ScreenProps } from '../../navigation/types';
+import { tripsResource } from '../../store/trips/resource';
+import { selectTrip } from '../../store/trips/selectors';
+import { createThemedStyles } from '../../theme/theme';
+import { spacing } from '../../theme/tokens';
+import { DocumentsTile } from '../documents/DocumentsTile';
+import { DepartureSection } from './DepartureSection';
+import { ParticipantSection } from './ParticipantSection';
+import { TripCover } from './TripCover';
+
+/** The scroll offset at which the cover's caption reaches the floating header. */
+const SOLID_HEADER_OFFSET = 70;
+
+export function TripDetailScreen({ route }: ScreenProps<'TripDetail'>) {
+  const styles = useStyles();
+  const contentStyle = useContentStyle(0);
+  const refreshControl = useRefreshControl(tripsResource);
+  const trip = useAppSelector(state => selectTrip(state, route.params.tripId));
+  const [isScrolled, setIsScrolled] = useState(false);
+
+  if (!trip) {
+    return <MissingContentScreen />;
+  }
+  return (
+    <View style={styles.screen}>
+      <View
+        pointerEvents={isScrolled ? 'auto' : 'box-none'}
+        style={[styles.header, isScrolled && styles.solidHeader]}>
+        {!isScrolled && <StatusBarScrim />}
+        <ScreenHeader title={isScrolled ? trip.title : undefined} exit="back" tripId={trip.id} />
+      </View>
+      <ScrollView
+        refreshControl={refreshControl}
+        scrollEventThrottle={32}
+        onScroll={event => setIsScrolled(event.nativeEvent.contentOffset.y > SOLID_HEADER_OFFSET)}>
+        <TripCover trip={trip} />
+        <View style={contentStyle}>
+          <View style={styles.tiles}>
+            <DocumentsTile trip={trip} />
+          </View>
+          <DepartureSection trip={trip} />
+          <ParticipantSection participants={trip.participants} />
+        </View>
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  header: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
+  solidHeader: { backgroundColor: colors.background },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md, marginTop: spacing.md },
+}));
