@@ -2,6 +2,7 @@ import pytest
 from rest_framework.test import APIClient
 
 from seatmate.accounts.tests.factories import AccountFactory, create_api_client
+from seatmate.trips.tests.factories import TripAccessFactory, TripFactory
 
 
 @pytest.fixture(autouse=True)
@@ -33,3 +34,15 @@ def anonymous_client():
 @pytest.fixture
 def admin_user():
     return AccountFactory(is_staff=True, is_superuser=True)
+
+
+@pytest.fixture
+def trip(account):
+    """An ongoing five-day trip that `account` booked."""
+    return TripFactory(customer__account=account, tour__is_ongoing=True)
+
+
+@pytest.fixture
+def fellow_traveller_client(trip):
+    """The client of a second account that linked the same booking."""
+    return create_api_client(TripAccessFactory(trip=trip).account)

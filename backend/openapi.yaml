@@ -117,6 +117,91 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/Error'
+  /checklist:
+    get:
+      operationId: checklist_list
+      parameters:
+      - in: query
+        name: tripId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - checklist
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/ChecklistItem'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /checklist/{id}:
+    put:
+      operationId: checklist_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - checklist
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ChecklistItemRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChecklistItem'
+          description: ''
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: checklist_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: updatedAt
+        schema:
+          type: string
+          format: date-time
+        required: true
+      tags:
+      - checklist
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChecklistItem'
+          description: ''
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
   /documents/{id}/file:
     get:
       operationId: documents_file_retrieve
@@ -150,6 +235,164 @@ paths:
       responses:
         '204':
           description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+  /journal:
+    get:
+      operationId: journal_list
+      parameters:
+      - in: query
+        name: tripId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - journal
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/JournalEntry'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /journal/{id}:
+    put:
+      operationId: journal_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - journal
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/JournalEntryRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JournalEntry'
+          description: ''
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: journal_destroy
+      parameters:
+      - in: query
+        name: baseUpdatedAt
+        schema:
+          type: string
+          format: date-time
+          nullable: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: installationId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: resolvedConflictIds
+        schema:
+          type: array
+          items:
+            type: string
+            format: uuid
+      - in: query
+        name: updatedAt
+        schema:
+          type: string
+          format: date-time
+        required: true
+      tags:
+      - journal
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JournalEntry'
+          description: ''
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+  /media:
+    post:
+      operationId: media_create
+      tags:
+      - media
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/PhotoUploadRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PhotoUpload'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /media/{key}:
+    get:
+      operationId: media_retrieve
+      parameters:
+      - in: path
+        name: key
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: size
+        schema:
+          enum:
+          - full
+          - thumbnail
+          type: string
+          default: full
+          minLength: 1
+      tags:
+      - media
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
         4XX:
           $ref: '#/components/responses/Error'
   /operator:
@@ -243,6 +486,112 @@ components:
       required:
       - bookingNumber
       - surname
+    ChecklistItem:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        tripId:
+          type: string
+          format: uuid
+        customerId:
+          type: string
+          format: uuid
+          nullable: true
+          readOnly: true
+        updatedAt:
+          type: string
+          format: date-time
+        category:
+          type: string
+          maxLength: 80
+        label:
+          type: string
+          maxLength: 80
+        checked:
+          type: boolean
+        fromTemplate:
+          type: boolean
+          readOnly: true
+        sortOrder:
+          type: integer
+          maximum: 1000000000
+          minimum: 0
+      required:
+      - category
+      - checked
+      - customerId
+      - fromTemplate
+      - id
+      - label
+      - sortOrder
+      - tripId
+      - updatedAt
+    ChecklistItemRequest:
+      type: object
+      properties:
+        tripId:
+          type: string
+          format: uuid
+        updatedAt:
+          type: string
+          format: date-time
+        category:
+          type: string
+          minLength: 1
+          maxLength: 80
+        label:
+          type: string
+          minLength: 1
+          maxLength: 80
+        checked:
+          type: boolean
+        sortOrder:
+          type: integer
+          maximum: 1000000000
+          minimum: 0
+      required:
+      - category
+      - checked
+      - label
+      - sortOrder
+      - tripId
+      - updatedAt
+    ConflictCopy:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        text:
+          type: string
+        photos:
+          type: array
+          items:
+            $ref: '#/components/schemas/JournalPhoto'
+      required:
+      - id
+      - photos
+      - text
+    ConflictCopyRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        text:
+          type: string
+          minLength: 1
+        photos:
+          type: array
+          items:
+            $ref: '#/components/schemas/JournalPhotoRequest'
+      required:
+      - id
+      - photos
+      - text
     Customer:
       type: object
       properties:
@@ -343,6 +692,135 @@ components:
           maxLength: 254
       required:
       - email
+    JournalEntry:
+      type: object
+      description: The fields of a PUT or DELETE with which the server detects and
+        resolves conflicts.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        tripId:
+          type: string
+          format: uuid
+        customerId:
+          type: string
+          format: uuid
+          nullable: true
+          readOnly: true
+        updatedAt:
+          type: string
+          format: date-time
+        dayIndex:
+          type: integer
+          maximum: 1000
+          minimum: 1
+        date:
+          type: string
+          format: date
+          readOnly: true
+        text:
+          type: string
+          maxLength: 5000
+        photos:
+          type: array
+          items:
+            $ref: '#/components/schemas/JournalPhoto'
+        conflictCopies:
+          type: array
+          items:
+            $ref: '#/components/schemas/ConflictCopy'
+          readOnly: true
+      required:
+      - conflictCopies
+      - customerId
+      - date
+      - dayIndex
+      - id
+      - photos
+      - text
+      - tripId
+      - updatedAt
+    JournalEntryRequest:
+      type: object
+      description: The fields of a PUT or DELETE with which the server detects and
+        resolves conflicts.
+      properties:
+        tripId:
+          type: string
+          format: uuid
+        updatedAt:
+          type: string
+          format: date-time
+        baseUpdatedAt:
+          type: string
+          format: date-time
+          writeOnly: true
+          nullable: true
+        installationId:
+          type: string
+          format: uuid
+          writeOnly: true
+        resolvedConflictIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          writeOnly: true
+        dayIndex:
+          type: integer
+          maximum: 1000
+          minimum: 1
+        text:
+          type: string
+          maxLength: 5000
+        photos:
+          type: array
+          items:
+            $ref: '#/components/schemas/JournalPhotoRequest'
+      required:
+      - dayIndex
+      - photos
+      - text
+      - tripId
+      - updatedAt
+    JournalPhoto:
+      type: object
+      properties:
+        key:
+          type: string
+          format: uuid
+        width:
+          type: integer
+          maximum: 100000
+          minimum: 1
+        height:
+          type: integer
+          maximum: 100000
+          minimum: 1
+      required:
+      - height
+      - key
+      - width
+    JournalPhotoRequest:
+      type: object
+      properties:
+        key:
+          type: string
+          format: uuid
+        width:
+          type: integer
+          maximum: 100000
+          minimum: 1
+        height:
+          type: integer
+          maximum: 100000
+          minimum: 1
+      required:
+      - height
+      - key
+      - width
     LoginRequest:
       type: object
       properties:
@@ -432,6 +910,33 @@ components:
       - name
       - seat
       - tripId
+    PhotoUpload:
+      type: object
+      properties:
+        key:
+          type: string
+          format: uuid
+        width:
+          type: integer
+          readOnly: true
+        height:
+          type: integer
+          readOnly: true
+      required:
+      - height
+      - width
+    PhotoUploadRequest:
+      type: object
+      properties:
+        key:
+          type: string
+          format: uuid
+        file:
+          type: string
+          format: binary
+          writeOnly: true
+      required:
+      - file
     Profile:
       type: object
       properties:
@@ -546,6 +1051,7 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/MeetingPoint'
+          readOnly: true
       required:
       - bookingNumber
       - canVerifyBooker

@@ -50,6 +50,9 @@ INSTALLED_APPS = [
     "seatmate.accounts",
     "seatmate.customers",
     "seatmate.trips",
+    "seatmate.sync",
+    "seatmate.checklists",
+    "seatmate.journal",
 ]
 
 MIDDLEWARE = [

@@ -11,6 +11,8 @@ api_patterns = [
     path("", include("seatmate.accounts.urls")),
     path("", include("seatmate.customers.urls")),
     path("", include("seatmate.trips.urls")),
+    path("", include("seatmate.checklists.urls")),
+    path("", include("seatmate.journal.urls")),
 ]
 
 urlpatterns = [

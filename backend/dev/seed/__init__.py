@@ -2,8 +2,10 @@ from django.db import transaction
 
 from dev.seed.accounts import seed_accounts
 from dev.seed.bookings import seed_bookings
+from dev.seed.checklists import seed_checklists
 from dev.seed.demo import Demo
 from dev.seed.documents import seed_documents
+from dev.seed.journal import seed_journal
 from dev.seed.tours import seed_tours
 
 SEED_STEPS = [
@@ -11,6 +13,8 @@ SEED_STEPS = [
     seed_tours,
     seed_bookings,
     seed_documents,
+    seed_checklists,
+    seed_journal,
 ]
 
 

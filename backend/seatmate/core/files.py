@@ -1,5 +1,8 @@
+from typing import Any
+
 from django.core.files.storage import default_storage
 from django.db import transaction
+from django.db.models import FileField, QuerySet
 from django.http import FileResponse, Http404
 
 # Django's default of 4 KB makes a large download about seven times slower.
@@ -22,3 +25,11 @@ def build_file_response(
 
 def delete_file_on_commit(name: str) -> None:
     transaction.on_commit(lambda: default_storage.delete(name), robust=True)
+
+
+def delete_rows_and_files(rows: QuerySet[Any]) -> None:
+    file_fields = [field.name for field in rows.model._meta.fields if isinstance(field, FileField)]
+    for names in rows.values_list(*file_fields):
+        for name in filter(None, names):
+            delete_file_on_commit(name)
+    rows.delete()

@@ -1,6 +1,5 @@
 import struct
 import uuid
-from dataclasses import dataclass
 from io import BytesIO
 from typing import IO, Any
 
@@ -16,13 +15,6 @@ PUBLIC_IMAGE_EDGE_PIXELS = 1400
 
 # Pillow's decoders raise all of these on corrupt input.
 DECODE_ERRORS = (OSError, ValueError, SyntaxError, IndexError, TypeError, struct.error)
-
-
-@dataclass(frozen=True)
-class Jpeg:
-    content: bytes
-    width: int
-    height: int
 
 
 def decode_image(file: IO[bytes], max_edge_pixels: int) -> Image.Image:
@@ -51,10 +43,10 @@ def remove_transparency(image: Image.Image) -> Image.Image:
     return image.convert("RGB")
 
 
-def encode_jpeg(image: Image.Image) -> Jpeg:
+def encode_jpeg(image: Image.Image) -> bytes:
     buffer = BytesIO()
     image.save(buffer, "JPEG", quality=JPEG_QUALITY)
-    return Jpeg(buffer.getvalue(), image.width, image.height)
+    return buffer.getvalue()
 
 
 def build_public_image_path(instance: models.Model, filename: str) -> str:
@@ -76,5 +68,4 @@ class PublicImageField(models.ImageField):
 
 
 def convert_public_image(file: IO[bytes]) -> ContentFile[bytes]:
-    jpeg = encode_jpeg(decode_image(file, PUBLIC_IMAGE_EDGE_PIXELS))
-    return ContentFile(jpeg.content, name="image.jpg")
+    return ContentFile(encode_jpeg(decode_image(file, PUBLIC_IMAGE_EDGE_PIXELS)), name="image.jpg")

@@ -1,3 +1,5 @@
+from uuid import UUID
+
 from seatmate.accounts.models import Account
 from seatmate.customers.models import Customer
 
@@ -5,6 +7,10 @@ from seatmate.customers.models import Customer
 def get_customer(account: Account) -> Customer | None:
     """Return the newest record bound to `account`, which may hold duplicates of one person."""
     return account.customers.order_by("-created_at").first()
+
+
+def get_customer_id(account: Account) -> UUID | None:
+    return account.customers.order_by("-created_at").values_list("id", flat=True).first()
 
 
 def bind_customer(customer: Customer, account: Account) -> None:

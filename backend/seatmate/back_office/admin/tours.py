@@ -11,6 +11,7 @@ from seatmate.back_office.admin.local_time import (
     convert_from_local_time,
     convert_to_local_time,
 )
+from seatmate.checklists.admin import TemplateAssignmentInline
 from seatmate.trips.models import MeetingPoint, Tour
 
 
@@ -48,7 +49,7 @@ class TourAdmin(ModelAdmin):
     list_filter = ["is_cancelled", "start_date"]
     search_fields = ["code", "title"]
     autocomplete_fields = ["vehicle"]
-    inlines = [MeetingPointInline]
+    inlines = [MeetingPointInline, TemplateAssignmentInline]
     fields = [
         ("code", "title"),
         ("start_date", "end_date"),

@@ -15,6 +15,8 @@ TOUR_FORM = {
     "timezone": "Europe/Berlin",
     "destination_timezone": "Europe/London",
     "emergency_phone": "+49 30 23125042",
+    "checklist_assignment-TOTAL_FORMS": 0,
+    "checklist_assignment-INITIAL_FORMS": 0,
     "meeting_points-TOTAL_FORMS": 1,
     "meeting_points-INITIAL_FORMS": 0,
     "meeting_points-0-name": "Tower Hill",

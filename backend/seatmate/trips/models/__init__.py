@@ -1,6 +1,6 @@
 from seatmate.trips.models.documents import Document
 from seatmate.trips.models.tours import MeetingPoint, Tour, Vehicle
-from seatmate.trips.models.trips import Participant, Trip, TripAccess, TripStatus
+from seatmate.trips.models.trips import Participant, Trip, TripAccess, TripQuerySet, TripStatus
 
 __all__ = [
     "Document",
@@ -9,6 +9,7 @@ __all__ = [
     "Tour",
     "Trip",
     "TripAccess",
+    "TripQuerySet",
     "TripStatus",
     "Vehicle",
 ]

@@ -79,6 +79,10 @@ class Tour(UuidModel):
     def __str__(self) -> str:
         return f"{self.code} · {self.title}"
 
+    @property
+    def day_count(self) -> int:
+        return (self.end_date - self.start_date).days + 1
+
     def get_local_date(self) -> date:
         """Return today's date in the tour's time zone."""
         return localdate(timezone=ZoneInfo(self.timezone))
