@@ -1,4 +1,5 @@
 const reactNativeConfig = require('@react-native/eslint-config/flat');
+const importSort = require('eslint-plugin-simple-import-sort');
 
 const TEST_FILES = ['**/*.test.ts', '**/*.test.tsx'];
 
@@ -35,6 +36,7 @@ function buildLayerConfig(directories, layerIndex) {
 module.exports = [
   { ignores: ['android', 'backend', 'build', 'ios', 'test-results', 'src/api/schema.ts'] },
   ...reactNativeConfig,
+  { plugins: { 'import-sort': importSort }, rules: { 'import-sort/imports': 'error' } },
   {
     files: ['src/**'],
     ignores: TEST_FILES,

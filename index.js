@@ -6,11 +6,15 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import { name as appName } from './app.json';
 import { App } from './src/App';
+import { registerBackgroundFetch } from './src/services/native/backgroundFetch';
 import { createNativeServices } from './src/services/native/createNativeServices';
+import { runBackgroundSync } from './src/store/background/saga';
 import { createAppStore } from './src/store/createAppStore';
 
 const services = createNativeServices();
 const store = createAppStore(services);
+
+registerBackgroundFetch(() => store.runSaga(runBackgroundSync));
 
 function Root() {
   return (

@@ -7,6 +7,7 @@ import { createFakeServices } from './fakes/createFakeServices';
 import { ObservableValue } from './fakes/ObservableValue';
 import { browserConnection } from './preview/browserConnection';
 import { openBrowserDisk } from './preview/browserDisk';
+import { browserPhotoLibrary } from './preview/browserPhotoLibrary';
 import { ControlPanel } from './preview/ControlPanel';
 import { Phone } from './preview/Phone';
 import { addFocusedInputLookup, emulateFontScale } from './preview/rendererShims';
@@ -14,6 +15,7 @@ import { createSwitches } from './preview/switches';
 
 async function startPreview(): Promise<void> {
   const services = createFakeServices(browserConnection, await openBrowserDisk());
+  services.photos.library = browserPhotoLibrary;
   const fontScale = new ObservableValue(1);
   const switches = createSwitches(services, fontScale);
   fontScale.subscribe(() => location.reload());

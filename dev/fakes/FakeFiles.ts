@@ -36,6 +36,10 @@ export class FakeFiles implements Files {
     return uri;
   }
 
+  getUploadPart(path: string): Blob {
+    return this.getBlob(path);
+  }
+
   async getSize(path: string): Promise<number> {
     return this.getBlob(path).size;
   }

@@ -5,6 +5,7 @@ import { FakeKeychain } from './FakeKeychain';
 import { FakeMapView } from './FakeMapView';
 import { FakeNetwork, type ServerConnection } from './FakeNetwork';
 import { FakePdfView } from './FakePdfView';
+import { FakePhotos } from './FakePhotos';
 import { type BackingMap, FakeStorage } from './FakeStorage';
 import { FakeAppearance, FakeLifecycle, FakeLinking, FakeLocale } from './system';
 
@@ -29,6 +30,7 @@ export function createFakeServices(connection: ServerConnection, disk: FakeDisk)
     linking: new FakeLinking(),
     locale: new FakeLocale(),
     network,
+    photos: new FakePhotos(files),
     storage: new FakeStorage(disk.storage),
     MapView: FakeMapView as Services['MapView'],
     PdfView: FakePdfView,

@@ -86,6 +86,15 @@ export class FakeServer implements ServerConnection {
     });
   }
 
+  /** Requests to `route` are handled at once, and their responses take `delayMs`. */
+  delayResponses(route: string, delayMs: number): void {
+    const handler = this.setHandler(route, async request => {
+      const response = await handler(request);
+      await new Promise(resolve => setTimeout(resolve, delayMs));
+      return response;
+    });
+  }
+
   getRequests(route: string): FakeRequest[] {
     return this.requests.filter(request => matchesRoute(route, request.route));
   }

@@ -44,3 +44,18 @@ export function findEmergencyTrip<Trip extends TripSchedule & { id: string }>(
   const ongoingTrips = trips.filter(trip => getTripStatus(trip, now) === 'ongoing');
   return ongoingTrips.find(isOpen) ?? ongoingTrips[0] ?? trips.find(isOpen);
 }
+
+/** `trips` must be sorted by departure. */
+export function sortTripsByRelevance<Trip extends TripSchedule>(
+  trips: readonly Trip[],
+  now: number,
+): Trip[] {
+  const filterByStatus = (status: TripStatus) =>
+    trips.filter(trip => getTripStatus(trip, now) === status);
+  return [
+    ...filterByStatus('ongoing'),
+    ...filterByStatus('booked'),
+    ...filterByStatus('completed').reverse(),
+    ...filterByStatus('cancelled').reverse(),
+  ];
+}

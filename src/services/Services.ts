@@ -10,6 +10,7 @@ import type { Locale } from './locale';
 import type { MapViewProps } from './mapView';
 import type { Network } from './network';
 import type { PdfViewProps } from './pdfView';
+import type { Photos } from './photos';
 import type { Storage } from './storage';
 
 /** The device features that the entry point hands to the app. */
@@ -22,6 +23,7 @@ export interface Services {
   linking: Linking;
   locale: Locale;
   network: Network;
+  photos: Photos;
   storage: Storage;
   /** Null without a Maps key, because the native view then crashes on mount. */
   MapView: ComponentType<MapViewProps> | null;

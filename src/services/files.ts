@@ -11,6 +11,8 @@ export interface Files {
   /** Writes the response body whatever its status, and resolves to the HTTP status. */
   downloadFile(request: DownloadRequest): Promise<number>;
   getUri(path: string): string;
+  /** Returns a value for `FormData.append`. */
+  getUploadPart(path: string, mimeType: string): Blob;
   getSize(path: string): Promise<number>;
   /** Returns the first `byteCount` bytes, one character per byte. */
   readPrefix(path: string, byteCount: number): Promise<string>;

@@ -1,7 +1,8 @@
 import { buffers, eventChannel } from 'redux-saga';
-import { call, type SagaGenerator, take } from 'typed-redux-saga';
+import { call, type SagaGenerator, select, take } from 'typed-redux-saga';
 
 import type { Unsubscribe } from '../lib/Emitter';
+import type { RootState } from './reducers';
 
 /** Runs `handleEvent` for each event of a service, in order, until the saga is cancelled. */
 export function* watchEvents<Event>(
@@ -31,5 +32,11 @@ export function* callAbortable<Result>(
     return (yield* call(run, controller.signal)) as Result;
   } finally {
     controller.abort();
+  }
+}
+
+export function* waitUntil(isSatisfied: (state: RootState) => boolean): SagaGenerator<void> {
+  while (!(yield* select(isSatisfied))) {
+    yield* take('*');
   }
 }

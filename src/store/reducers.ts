@@ -1,13 +1,19 @@
 import { combineReducers, type UnknownAction } from '@reduxjs/toolkit';
 
+import { checklistCollection } from './checklist/collection';
 import { documentsReducer } from './documents/slice';
+import { journalCollection } from './journal/collection';
 import { networkReducer } from './network/slice';
 import { operatorResource } from './operator/resource';
 import { persistenceReducer, type StoredSlices } from './persistence/slice';
+import { photoUploadCollection } from './photos/collection';
+import { photoFilesReducer } from './photos/slice';
 import { profileResource } from './profile/resource';
 import { refreshReducer } from './refresh/slice';
 import { sessionReducer, signedIn, signedOut, stateRestored } from './session/slice';
 import { settingsReducer } from './settings/slice';
+import { listVersionsReducer } from './sync/listVersions';
+import { queueStatusReducer } from './sync/queueStatus';
 import { tripsResource } from './trips/resource';
 import { verificationPromptsReducer } from './verificationPrompts/slice';
 
@@ -23,6 +29,10 @@ export const deviceReducers = {
 
 /** Stored per account. */
 export const accountReducers = {
+  checklist: checklistCollection.reducer,
+  journal: journalCollection.reducer,
+  listVersions: listVersionsReducer,
+  photoUploads: photoUploadCollection.reducer,
   profile: profileResource.reducer,
   trips: tripsResource.reducer,
   verificationPrompts: verificationPromptsReducer,
@@ -31,6 +41,8 @@ export const accountReducers = {
 /** Not stored; reset at sign-in and sign-out. */
 const transientAccountReducers = {
   documents: documentsReducer,
+  photoFiles: photoFilesReducer,
+  queueStatus: queueStatusReducer,
   refresh: refreshReducer,
 };
 

@@ -6,10 +6,13 @@ import { watchLifecycle } from './lifecycle/saga';
 import { watchNetwork } from './network/saga';
 import { operatorResource } from './operator/resource';
 import { restoreState } from './persistence/saga';
+import { watchPhotoFiles } from './photos/saga';
 import { profileResource } from './profile/resource';
 import { type Resource, watchResources } from './refresh/saga';
 import { selectIsSignedIn } from './session/selectors';
 import { sessionExpired, signedIn, signedOut } from './session/slice';
+import { COLLECTIONS } from './sync/collections';
+import { watchSyncQueues } from './sync/saga';
 import { tripsResource } from './trips/resource';
 
 const RESTART_DELAY_MS = 10_000;
@@ -17,7 +20,7 @@ const RESTART_DELAY_MS = 10_000;
 const ACCOUNT_RESOURCES: Resource[] = [tripsResource, profileResource];
 
 /** These run from sign-in until sign-out or the session's expiry. */
-const ACCOUNT_SAGAS = [watchDocuments];
+const ACCOUNT_SAGAS = [watchDocuments, watchSyncQueues, watchPhotoFiles];
 
 /** Keeps an unexpected error in one feature from ending the sagas of all others. */
 function* restartOnError(saga: () => SagaGenerator<void>): SagaGenerator<void> {
@@ -35,7 +38,7 @@ function* runAccountSagas(): SagaGenerator<void> {
   for (const saga of ACCOUNT_SAGAS) {
     yield* fork(restartOnError, saga);
   }
-  yield* call(watchResources, ACCOUNT_RESOURCES);
+  yield* call(watchResources, [...ACCOUNT_RESOURCES, ...COLLECTIONS]);
 }
 
 export function* rootSaga(): SagaGenerator<void> {

@@ -9,6 +9,7 @@ import { nativeKeychain } from './keychain';
 import { nativeLocale } from './locale';
 import { NativePdfView } from './NativePdfView';
 import { createNativeNetwork } from './network';
+import { nativePhotos } from './photos';
 import { nativeAppearance, nativeLifecycle, nativeLinking } from './system';
 
 export function createNativeServices(): Services {
@@ -22,6 +23,7 @@ export function createNativeServices(): Services {
     linking: nativeLinking,
     locale: nativeLocale,
     network: createNativeNetwork(apiUrl),
+    photos: nativePhotos,
     storage: createAsyncStorage('seatmate'),
     MapView: hasMapsKey ? GoogleMapView : null,
     PdfView: NativePdfView,

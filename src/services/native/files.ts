@@ -41,6 +41,10 @@ export const nativeFiles: Files = {
 
   getUri: path => `file://${resolvePath(path)}`,
 
+  // React Native's FormData streams a file that is described by such an object.
+  getUploadPart: (path, mimeType) =>
+    ({ uri: nativeFiles.getUri(path), name: 'upload', type: mimeType }) as unknown as Blob,
+
   getSize: async path => Number((await fs.stat(resolvePath(path))).size),
 
   async readPrefix(path, byteCount) {

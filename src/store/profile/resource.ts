@@ -5,3 +5,6 @@ import { createResource } from '../refresh/createResource';
 export const profileResource = createResource('profile', fetchProfile);
 
 export const selectProfile = (state: RootState): Profile | null => state.profile.data;
+
+export const selectIsDeletionRequested = (state: RootState): boolean =>
+  Boolean(selectProfile(state)?.deletionRequestedAt);

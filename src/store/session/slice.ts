@@ -7,6 +7,8 @@ interface SessionState {
   status: 'signedOut' | 'signedIn' | 'expired';
   accountId: string | null;
   email: string;
+  /** Distinguishes this phone's writes from those of the account's other phones. */
+  installationId: string;
   /** True from sign-in until it is known whether the traveller has a booking to link. */
   isLinkStepPending: boolean;
 }
@@ -14,6 +16,7 @@ interface SessionState {
 interface SignIn {
   accountId: string;
   email: string;
+  installationId: string;
   storedSlices: StoredSlices;
 }
 
@@ -21,6 +24,7 @@ const initialState: SessionState = {
   status: 'signedOut',
   accountId: null,
   email: '',
+  installationId: '',
   isLinkStepPending: false,
 };
 
@@ -34,6 +38,7 @@ const slice = createSlice({
       state.status = 'signedIn';
       state.accountId = payload.accountId;
       state.email = payload.email;
+      state.installationId ||= payload.installationId;
       state.isLinkStepPending = true;
     },
     linkStepResolved(state) {

@@ -1,3 +1,5 @@
+import { v4 as createUuid } from 'uuid';
+
 import {
   type Credentials,
   postLogin,
@@ -20,7 +22,14 @@ function startSession({ accountId, access, refresh }: Session, email: string): A
       ? {}
       : await readScope(services.storage, getAccountScope(accountId));
     await tokenStore.writeTokens({ access, refresh });
-    dispatch(signedIn({ accountId, email: email.trim().toLowerCase(), storedSlices }));
+    dispatch(
+      signedIn({
+        accountId,
+        email: email.trim().toLowerCase(),
+        installationId: createUuid(),
+        storedSlices,
+      }),
+    );
   };
 }
 

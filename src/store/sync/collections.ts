@@ -1,0 +1,10 @@
+import { checklistCollection } from '../checklist/collection';
+import { journalCollection } from '../journal/collection';
+import { photoUploadCollection } from '../photos/collection';
+import type { Collection } from './types';
+
+export const COLLECTIONS: Collection[] = [
+  checklistCollection,
+  journalCollection,
+  photoUploadCollection,
+];
