@@ -44,7 +44,10 @@ interface CaptureContext {
 
 async function saveScreenshot(page: Page, path: string) {
   await page.waitForFunction(
-    () => document.fonts.status === 'loaded' && [...document.images].every(image => image.complete),
+    () =>
+      document.fonts.status === 'loaded' &&
+      !document.querySelector('[aria-modal]:not([role])') &&
+      [...document.images].every(image => image.complete),
   );
   const { violations } = await new AxeBuilder({ page }).disableRules(BROWSER_ONLY_RULES).analyze();
   await page.screenshot({ path, animations: 'disabled' });

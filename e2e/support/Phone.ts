@@ -38,6 +38,25 @@ export class Phone {
     await this.page.getByRole('textbox', { name: label, exact: true }).fill(text);
   }
 
+  /** Answers the photo picker with pictures from the demo seed. */
+  async choosePhotos(buttonName: string, pictureNames: string[]) {
+    const [chooser] = await Promise.all([
+      this.page.waitForEvent('filechooser'),
+      this.pressControl(buttonName),
+    ]);
+    await chooser.setFiles(pictureNames.map(name => `backend/dev/seed/covers/${name}.jpg`));
+  }
+
+  /** Waits until the server accepts a write below `path`. */
+  async waitForWrite(path: string) {
+    await this.page.waitForResponse(
+      response =>
+        response.ok() &&
+        response.request().method() !== 'GET' &&
+        response.url().includes(`/api/v1${path}`),
+    );
+  }
+
   /** Changes one of the switches in dev/preview/switches.ts. */
   async setSwitch(label: string, optionLabel: string) {
     await this.page.evaluate(

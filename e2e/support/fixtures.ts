@@ -1,4 +1,4 @@
-import { test as baseTest, expect, type Page } from '@playwright/test';
+import { expect, type Page, test as baseTest } from '@playwright/test';
 
 import accounts from '../../dev/accounts.json';
 import { type Login, Phone } from './Phone';

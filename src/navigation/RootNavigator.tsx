@@ -7,9 +7,12 @@ import { ForgotPasswordScreen } from '../screens/auth/ForgotPasswordScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { DocumentViewerScreen } from '../screens/documents/DocumentViewerScreen';
 import { EmergencyScreen } from '../screens/emergency/EmergencyScreen';
+import { JournalEntryScreen } from '../screens/journal/JournalEntryScreen';
+import { PhotoViewerScreen } from '../screens/journal/PhotoViewerScreen';
 import { LaunchScreen } from '../screens/launch/LaunchScreen';
 import { LinkBookingScreen } from '../screens/linking/LinkBookingScreen';
 import { VerifyBookerScreen } from '../screens/linking/VerifyBookerScreen';
+import { RejectedChangesScreen } from '../screens/sync/RejectedChangesScreen';
 import { selectIsSignedIn } from '../store/session/selectors';
 import { useTheme } from '../theme/theme';
 import { buildNavigationTheme } from './navigationTheme';
@@ -35,6 +38,9 @@ export function RootNavigator() {
             <Stack.Screen name="LinkBooking" component={LinkBookingScreen} />
             <Stack.Screen name="VerifyBooker" component={VerifyBookerScreen} />
             <Stack.Screen name="DocumentViewer" component={DocumentViewerScreen} />
+            <Stack.Screen name="JournalEntry" component={JournalEntryScreen} />
+            <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
+            <Stack.Screen name="RejectedChanges" component={RejectedChangesScreen} />
           </>
         ) : (
           <>

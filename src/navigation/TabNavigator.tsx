@@ -1,5 +1,6 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { JournalStack } from './stacks/JournalStack';
 import { MoreStack } from './stacks/MoreStack';
 import { TripsStack } from './stacks/TripsStack';
 import { TabBar } from './TabBar';
@@ -13,6 +14,7 @@ export function TabNavigator() {
   return (
     <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tabs.Screen name="TripsTab" component={TripsStack} />
+      <Tabs.Screen name="JournalTab" component={JournalStack} />
       <Tabs.Screen name="MoreTab" component={MoreStack} />
     </Tabs.Navigator>
   );

@@ -1,5 +1,7 @@
 import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native';
 
+import type { JournalDay } from '../store/journal/selectors';
+
 interface TripParams {
   tripId: string;
 }
@@ -8,6 +10,12 @@ export type TripsStackParams = {
   Trips: undefined;
   TripDetail: TripParams;
   Documents: TripParams;
+  Checklist: TripParams;
+  TripJournal: TripParams;
+};
+
+export type JournalStackParams = {
+  Journal: undefined;
 };
 
 export type MoreStackParams = {
@@ -16,7 +24,7 @@ export type MoreStackParams = {
 
 export type TabParams = {
   TripsTab: NavigatorScreenParams<TripsStackParams> | undefined;
-  JournalTab: undefined;
+  JournalTab: NavigatorScreenParams<JournalStackParams> | undefined;
   BusTab: undefined;
   OffersTab: undefined;
   MoreTab: NavigatorScreenParams<MoreStackParams> | undefined;
@@ -32,9 +40,16 @@ export type RootStackParams = {
   VerifyBooker: TripParams;
   DocumentViewer: { documentId: string };
   Emergency: TripParams;
+  JournalEntry: JournalDay;
+  PhotoViewer: JournalDay & { photoIndex: number };
+  RejectedChanges: undefined;
 };
 
-type AllRouteParams = RootStackParams & TabParams & TripsStackParams & MoreStackParams;
+type AllRouteParams = RootStackParams &
+  TabParams &
+  TripsStackParams &
+  JournalStackParams &
+  MoreStackParams;
 
 export interface ScreenProps<Name extends keyof AllRouteParams> {
   route: RouteProp<AllRouteParams, Name>;

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { sizes, spacing } from '../../theme/tokens';
-import { Icon } from '../Icon';
+import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
@@ -12,8 +12,10 @@ export interface ListItemProps {
   subtitle?: string;
   /** Decorative; omitted when large text needs the room. */
   leading?: ReactNode;
-  /** A badge or an icon. A row with `onPress` and nothing at its end shows a chevron. */
+  /** A badge. It moves below the texts when they need the room. */
   trailing?: ReactNode;
+  /** Ends the row. The default is a chevron, if the row has `onPress` and nothing else there. */
+  icon?: IconName;
   /** A control beside the row's own press area. */
   action?: ReactNode;
   /** Further content below the subtitle. */
@@ -26,11 +28,13 @@ export function ListItem({
   subtitle,
   leading,
   trailing,
+  icon,
   action,
   children,
   onPress,
 }: ListItemProps) {
   const isNarrow = useIsNarrow();
+  const endIcon = icon ?? (onPress && !trailing && !action ? 'chevron-right' : undefined);
   const content = (
     <>
       {!isNarrow && leading}
@@ -45,7 +49,7 @@ export function ListItem({
         {isNarrow && trailing ? <View style={styles.stackedTrailing}>{trailing}</View> : null}
       </View>
       {!isNarrow && trailing}
-      {onPress && !trailing && !action && <Icon name="chevron-right" color="textSecondary" />}
+      {endIcon && <Icon name={endIcon} color="textSecondary" />}
     </>
   );
   const contentStyle = [styles.content, !isNarrow && styles.flexible];

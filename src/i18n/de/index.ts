@@ -1,19 +1,25 @@
 import auth from './auth.json';
+import checklist from './checklist.json';
 import common from './common.json';
 import documents from './documents.json';
 import emergency from './emergency.json';
 import errors from './errors.json';
+import journal from './journal.json';
 import linking from './linking.json';
 import more from './more.json';
+import sync from './sync.json';
 import trips from './trips.json';
 
 export const de = {
   auth,
+  checklist,
   common,
   documents,
   emergency,
   errors,
+  journal,
   linking,
   more,
+  sync,
   trips,
 };

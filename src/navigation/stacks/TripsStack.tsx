@@ -1,6 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { ChecklistScreen } from '../../screens/checklist/ChecklistScreen';
 import { DocumentsScreen } from '../../screens/documents/DocumentsScreen';
+import { TripJournalScreen } from '../../screens/journal/TripJournalScreen';
 import { TripDetailScreen } from '../../screens/tripDetail/TripDetailScreen';
 import { TripsScreen } from '../../screens/trips/TripsScreen';
 import type { TripsStackParams } from '../types';
@@ -13,6 +15,8 @@ export function TripsStack() {
       <Stack.Screen name="Trips" component={TripsScreen} />
       <Stack.Screen name="TripDetail" component={TripDetailScreen} />
       <Stack.Screen name="Documents" component={DocumentsScreen} />
+      <Stack.Screen name="Checklist" component={ChecklistScreen} />
+      <Stack.Screen name="TripJournal" component={TripJournalScreen} />
     </Stack.Navigator>
   );
 }

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../components/Card';
-import { Icon } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
 import { ListItem } from '../../components/ListItem';
 import { Screen } from '../../components/Screen';
@@ -41,7 +40,7 @@ export function EmergencyScreen({ route }: ScreenProps<'Emergency'>) {
             leading={<IconTile icon="ambulance" tone="danger" />}
             title={t('emergency.callNumber', { number: GENERAL_EMERGENCY_NUMBER })}
             subtitle={t('emergency.generalServices')}
-            trailing={<Icon name="phone-outline" color="textSecondary" />}
+            icon="phone-outline"
             onPress={() => dialNumber(GENERAL_EMERGENCY_NUMBER)}
           />
         </Card>

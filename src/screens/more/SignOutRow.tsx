@@ -4,32 +4,35 @@ import { ActivityIndicator } from 'react-native';
 
 import { IconTile } from '../../components/IconTile';
 import { ListItem } from '../../components/ListItem';
-import { useServices } from '../../hooks/useServices';
+import { useConfirmation } from '../../hooks/useConfirmation';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectSession } from '../../store/session/selectors';
 import { signOut } from '../../store/session/thunks';
+import { selectUnsentCount } from '../../store/sync/selectors';
 import { useTheme } from '../../theme/theme';
 
 export function SignOutRow() {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { dialogs } = useServices();
+  const confirmAction = useConfirmation();
+  const unsentCount = useAppSelector(selectUnsentCount);
   const dispatch = useAppDispatch();
   const { email } = useAppSelector(selectSession);
   const [isSigningOut, setIsSigningOut] = useState(false);
 
-  async function confirmSignOut(): Promise<void> {
-    const isConfirmed = await dialogs.requestConfirmation({
+  function confirmSignOut(): void {
+    const question = {
       title: t('more.signOutTitle'),
-      message: t('more.signOutMessage'),
+      message:
+        unsentCount > 0
+          ? t('more.signOutUnsentMessage', { count: unsentCount })
+          : t('more.signOutMessage'),
       confirmLabel: t('more.signOut'),
-      cancelLabel: t('common.cancel'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
+    };
+    confirmAction(question, () => {
       setIsSigningOut(true);
-      await dispatch(signOut());
-    }
+      return dispatch(signOut());
+    });
   }
 
   return (

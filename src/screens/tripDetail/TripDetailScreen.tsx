@@ -12,7 +12,9 @@ import { tripsResource } from '../../store/trips/resource';
 import { selectTrip } from '../../store/trips/selectors';
 import { createThemedStyles } from '../../theme/theme';
 import { spacing } from '../../theme/tokens';
+import { ChecklistTile } from '../checklist/ChecklistTile';
 import { DocumentsTile } from '../documents/DocumentsTile';
+import { JournalTile } from '../journal/JournalTile';
 import { DepartureSection } from './DepartureSection';
 import { ParticipantSection } from './ParticipantSection';
 import { TripCover } from './TripCover';
@@ -46,6 +48,8 @@ export function TripDetailScreen({ route }: ScreenProps<'TripDetail'>) {
         <View style={contentStyle}>
           <View style={styles.tiles}>
             <DocumentsTile trip={trip} />
+            <ChecklistTile tripId={trip.id} />
+            <JournalTile trip={trip} />
           </View>
           <DepartureSection trip={trip} />
           <ParticipantSection participants={trip.participants} />

@@ -36,7 +36,11 @@ export function TripHistoryList({ trips }: TripHistoryListProps) {
         <CardRow index={index} rowCount={section.data.length}>
           <TripListItem
             trip={item}
-            onPress={() => navigation.navigate('TripDetail', { tripId: item.id })}
+            onPress={() =>
+              navigation.navigate(item.status === 'cancelled' ? 'TripDetail' : 'TripJournal', {
+                tripId: item.id,
+              })
+            }
           />
         </CardRow>
       )}
