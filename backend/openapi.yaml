@@ -182,6 +182,13 @@ paths:
           format: uuid
         required: true
       - in: query
+        name: tripId
+        schema:
+          type: string
+          format: uuid
+        description: Lets a deletion that overtakes the record's first PUT leave a
+          tombstone.
+      - in: query
         name: updatedAt
         schema:
           type: string
@@ -223,6 +230,51 @@ paths:
               schema:
                 type: string
                 format: binary
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /emergency:
+    post:
+      operationId: emergency_create
+      tags:
+      - emergency
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EmergencyReportRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EmergencyReport'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /emergency/{id}:
+    get:
+      operationId: emergency_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - emergency
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EmergencyReport'
           description: ''
         4XX:
           $ref: '#/components/responses/Error'
@@ -301,6 +353,12 @@ paths:
           type: string
           format: date-time
           nullable: true
+      - in: query
+        name: dayIndex
+        schema:
+          type: integer
+          maximum: 1000
+          minimum: 1
       - in: path
         name: id
         schema:
@@ -319,6 +377,13 @@ paths:
           items:
             type: string
             format: uuid
+      - in: query
+        name: tripId
+        schema:
+          type: string
+          format: uuid
+        description: Lets a deletion that overtakes the record's first PUT leave a
+          tombstone.
       - in: query
         name: updatedAt
         schema:
@@ -410,6 +475,137 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/Error'
+  /places:
+    get:
+      operationId: places_list
+      parameters:
+      - in: query
+        name: lat
+        schema:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+      - in: query
+        name: lon
+        schema:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+      - in: query
+        name: q
+        schema:
+          type: string
+          maxLength: 100
+        required: true
+      tags:
+      - places
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Place'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /pois:
+    get:
+      operationId: pois_list
+      parameters:
+      - in: query
+        name: tripId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - pois
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Poi'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /pois/{id}:
+    put:
+      operationId: pois_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - pois
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PoiRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Poi'
+          description: ''
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: pois_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: tripId
+        schema:
+          type: string
+          format: uuid
+        description: Lets a deletion that overtakes the record's first PUT leave a
+          tombstone.
+      - in: query
+        name: updatedAt
+        schema:
+          type: string
+          format: date-time
+        required: true
+      tags:
+      - pois
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Poi'
+          description: ''
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
   /profile:
     get:
       operationId: profile_retrieve
@@ -444,6 +640,47 @@ paths:
           description: No response body
         4XX:
           $ref: '#/components/responses/Error'
+  /tracking/{secret}:
+    get:
+      operationId: tracking_retrieve
+      description: Answers 200 to an unusable report too, because a tracker would
+        resend it forever.
+      parameters:
+      - in: path
+        name: secret
+        schema:
+          type: string
+        required: true
+      tags:
+      - tracking
+      responses:
+        '200':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: tracking_create
+      description: Answers 200 to an unusable report too, because a tracker would
+        resend it forever.
+      parameters:
+      - in: path
+        name: secret
+        schema:
+          type: string
+        required: true
+      tags:
+      - tracking
+      requestBody:
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: {}
+      responses:
+        '200':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
   /trips:
     get:
       operationId: trips_list
@@ -460,6 +697,31 @@ paths:
                 items:
                   $ref: '#/components/schemas/Trip'
           description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /trips/{id}/bus-position:
+    get:
+      operationId: trips_bus_position_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - trips
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BusPosition'
+          description: ''
+        '204':
+          description: No response body
         4XX:
           $ref: '#/components/responses/Error'
 components:
@@ -486,6 +748,32 @@ components:
       required:
       - bookingNumber
       - surname
+    BusPosition:
+      type: object
+      properties:
+        tripId:
+          type: string
+          format: uuid
+          readOnly: true
+        lat:
+          type: number
+          format: double
+        lon:
+          type: number
+          format: double
+        heading:
+          type: number
+          format: double
+          nullable: true
+        recordedAt:
+          type: string
+          format: date-time
+      required:
+      - heading
+      - lat
+      - lon
+      - recordedAt
+      - tripId
     ChecklistItem:
       type: object
       properties:
@@ -692,6 +980,87 @@ components:
           maxLength: 254
       required:
       - email
+    EmergencyReport:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        tripId:
+          type: string
+          format: uuid
+        customerId:
+          type: string
+          format: uuid
+          nullable: true
+          readOnly: true
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+          nullable: true
+        lon:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+          nullable: true
+        accuracyMeters:
+          type: integer
+          maximum: 40000000
+          minimum: 0
+          nullable: true
+        locatedAt:
+          type: string
+          format: date-time
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        acknowledged:
+          type: boolean
+          readOnly: true
+      required:
+      - acknowledged
+      - createdAt
+      - customerId
+      - id
+      - tripId
+    EmergencyReportRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        tripId:
+          type: string
+          format: uuid
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+          nullable: true
+        lon:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+          nullable: true
+        accuracyMeters:
+          type: integer
+          maximum: 40000000
+          minimum: 0
+          nullable: true
+        locatedAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - id
+      - tripId
     JournalEntry:
       type: object
       description: The fields of a PUT or DELETE with which the server detects and
@@ -937,6 +1306,121 @@ components:
           writeOnly: true
       required:
       - file
+    Place:
+      type: object
+      properties:
+        id:
+          type: string
+        name:
+          type: string
+        locality:
+          type: string
+        category:
+          enum:
+          - sight
+          - food
+          - hotel
+          - shop
+          - health
+          - transport
+          - street
+          - town
+          - other
+          type: string
+        lat:
+          type: number
+          format: double
+        lon:
+          type: number
+          format: double
+      required:
+      - category
+      - id
+      - lat
+      - locality
+      - lon
+      - name
+    Poi:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        tripId:
+          type: string
+          format: uuid
+        customerId:
+          type: string
+          format: uuid
+          nullable: true
+          readOnly: true
+        updatedAt:
+          type: string
+          format: date-time
+        name:
+          type: string
+          maxLength: 60
+        note:
+          type: string
+          default: ''
+          maxLength: 500
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lon:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - createdAt
+      - customerId
+      - id
+      - lat
+      - lon
+      - name
+      - tripId
+      - updatedAt
+    PoiRequest:
+      type: object
+      properties:
+        tripId:
+          type: string
+          format: uuid
+        updatedAt:
+          type: string
+          format: date-time
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+        note:
+          type: string
+          default: ''
+          maxLength: 500
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lon:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+      required:
+      - lat
+      - lon
+      - name
+      - tripId
+      - updatedAt
     Profile:
       type: object
       properties:

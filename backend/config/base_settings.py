@@ -53,6 +53,9 @@ INSTALLED_APPS = [
     "seatmate.sync",
     "seatmate.checklists",
     "seatmate.journal",
+    "seatmate.tracking",
+    "seatmate.places",
+    "seatmate.emergencies",
 ]
 
 MIDDLEWARE = [

@@ -13,6 +13,9 @@ api_patterns = [
     path("", include("seatmate.trips.urls")),
     path("", include("seatmate.checklists.urls")),
     path("", include("seatmate.journal.urls")),
+    path("", include("seatmate.tracking.urls")),
+    path("", include("seatmate.places.urls")),
+    path("", include("seatmate.emergencies.urls")),
 ]
 
 urlpatterns = [

@@ -6,7 +6,15 @@ import pytest
 from config.urls import api_patterns
 from seatmate.core.tests.responses import get_error
 
-PUBLIC_ROUTES = {"auth/register", "auth/login", "auth/refresh", "auth/forgot", "operator", "health"}
+PUBLIC_ROUTES = {
+    "auth/register",
+    "auth/login",
+    "auth/refresh",
+    "auth/forgot",
+    "operator",
+    "health",
+    "tracking/<slug:secret>",
+}
 
 PROTECTED_OPERATIONS = [
     (method, str(route.pattern))

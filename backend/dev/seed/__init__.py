@@ -6,6 +6,7 @@ from dev.seed.checklists import seed_checklists
 from dev.seed.demo import Demo
 from dev.seed.documents import seed_documents
 from dev.seed.journal import seed_journal
+from dev.seed.places import seed_places
 from dev.seed.tours import seed_tours
 
 SEED_STEPS = [
@@ -15,6 +16,7 @@ SEED_STEPS = [
     seed_documents,
     seed_checklists,
     seed_journal,
+    seed_places,
 ]
 
 

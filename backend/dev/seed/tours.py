@@ -40,11 +40,16 @@ MEETING_POINTS = [
 ]
 
 
-def seed_tours(demo: Demo) -> None:
+def seed_vehicle(demo: Demo) -> Vehicle:
     vehicle, _ = Vehicle.objects.get_or_create(
         number_plate=f"M-BW {demo.build_unique_number(2041)}",
         defaults={"description": "White coach, green stripe"},
     )
+    return vehicle
+
+
+def seed_tours(demo: Demo) -> None:
+    vehicle = seed_vehicle(demo)
     for key, demo_tour in TOURS.items():
         demo.tours[key] = seed_tour(demo, demo_tour, vehicle)
     seed_meeting_points(demo)

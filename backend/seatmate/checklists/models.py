@@ -41,7 +41,7 @@ class ChecklistItem(SyncedRecord):
     category = models.CharField(max_length=MAX_LABEL_LENGTH)
     label = models.CharField(max_length=MAX_LABEL_LENGTH)
     checked = models.BooleanField(default=False)
-    sort_order = models.PositiveIntegerField()
+    sort_order = models.PositiveIntegerField(default=0)
     # The origin of a copy is known by both values, because staff can rename or recreate it.
     template_item = models.ForeignKey(TemplateItem, models.SET_NULL, null=True, related_name="+")
     template_label = models.CharField(max_length=MAX_LABEL_LENGTH, blank=True)

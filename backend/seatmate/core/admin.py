@@ -1,8 +1,51 @@
+import re
+from typing import Any
+
 from django.contrib import admin
 from django.http import HttpRequest
+from django.utils.html import format_html
+from django.utils.timesince import timesince
 from unfold.admin import ModelAdmin
 
 from seatmate.core.models import Operator
+
+
+def format_link(url: str, text: str) -> str:
+    return format_html('<a class="text-link" href="{}">{}</a>', url, text)
+
+
+def format_phone_link(phone: str) -> str:
+    dialled_number = re.sub(r"\(0\)|[^\d+]", "", phone)
+    return format_link(f"tel:{dialled_number}", phone) if phone else "No number"
+
+
+class RequestAdmin(ModelAdmin):
+    """For travellers' requests. A pending row's page offers the list's actions as buttons."""
+
+    change_form_template = "core/request_change_form.html"
+    ordering = ["-created_at"]
+
+    def is_pending(self, row: Any) -> bool:
+        raise NotImplementedError
+
+    def has_add_permission(self, request: HttpRequest) -> bool:
+        return False
+
+    def has_delete_permission(self, request: HttpRequest, obj: Any = None) -> bool:
+        return False
+
+    @admin.display(description="Received", ordering="created_at")
+    def get_age(self, row: Any) -> str:
+        return f"{timesince(row.created_at)} ago"
+
+    def render_change_form(
+        self, request: HttpRequest, context: dict[str, Any], **options: Any
+    ) -> Any:
+        if self.is_pending(context["original"]):
+            context["row_actions"] = [
+                (name, label) for _, name, label in self.get_actions(request).values()
+            ]
+        return super().render_change_form(request, context, **options)
 
 
 @admin.register(Operator)

@@ -19,29 +19,37 @@ def get_group_name(account_id: UUID) -> str:
     return f"account.{account_id}"
 
 
-def publish_event(account_ids: Iterable[UUID], event: Mapping[str, Any]) -> None:
-    """Send `event` to each open socket of `account_ids` after commit."""
-    text = json.dumps(event, cls=DjangoJSONEncoder)
-    send_after_commit(account_ids, {"type": "forward_event", "text": text})
+def publish_events(events: Iterable[tuple[UUID, Mapping[str, Any]]]) -> None:
+    """Send each (account id, event) to that account's open sockets after commit."""
+    send_after_commit(
+        [
+            (
+                account_id,
+                {"type": "forward_event", "text": json.dumps(event, cls=DjangoJSONEncoder)},
+            )
+            for account_id, event in events
+        ]
+    )
 
 
 def publish_resource_change(account_ids: Iterable[UUID], resource: str) -> None:
     """Make the open apps of `account_ids` fetch `resource` again."""
-    publish_event(account_ids, {"type": "resourceChanged", "resource": resource})
+    event = {"type": "resourceChanged", "resource": resource}
+    publish_events((account_id, event) for account_id in set(account_ids))
 
 
 def close_sockets(account_id: UUID) -> None:
     """Close the account's sockets after commit. Only those with a valid session can reconnect."""
-    send_after_commit([account_id], {"type": "close_socket"})
+    send_after_commit([(account_id, {"type": "close_socket"})])
 
 
-def send_after_commit(account_ids: Iterable[UUID], message: dict[str, str]) -> None:
-    group_names = {get_group_name(account_id) for account_id in account_ids}
-    transaction.on_commit(lambda: async_to_sync(send_to_groups)(group_names, message), robust=True)
+def send_after_commit(messages: list[tuple[UUID, dict[str, str]]]) -> None:
+    if messages:
+        transaction.on_commit(lambda: async_to_sync(send_to_groups)(messages), robust=True)
 
 
-async def send_to_groups(group_names: set[str], message: dict[str, str]) -> None:
+async def send_to_groups(messages: list[tuple[UUID, dict[str, str]]]) -> None:
     channel_layer = channel_layers[DEFAULT_CHANNEL_LAYER]
-    for group_name in group_names:
+    for account_id, message in messages:
         async with asyncio.timeout(SEND_TIMEOUT_SECONDS):
-            await channel_layer.group_send(group_name, message)
+            await channel_layer.group_send(get_group_name(account_id), message)

@@ -4,9 +4,12 @@ import logging
 from datetime import timedelta
 from typing import Any
 
+from django.conf import settings
 from django.core.mail import EmailMessage
 from django.db import transaction
+from django.db.models import Model
 from django.template.loader import render_to_string
+from django.urls import reverse
 from django.utils import timezone, translation
 
 from seatmate.core.background import enqueue_task, register_periodic_task
@@ -30,6 +33,21 @@ def queue_mail(
     body = "\n".join(body_lines).strip()
     OutgoingMail.objects.create(recipient=recipient, subject=subject, body=body)
     enqueue_task(send_due_mail)
+
+
+def queue_staff_mail(recipients: list[str], template_name: str, row: Model) -> None:
+    """Queue a mail about `row`, with a link to its admin page. Empty addresses are skipped."""
+    admin_path = reverse(
+        f"admin:{row._meta.app_label}_{row._meta.model_name}_change", args=[row.pk]
+    )
+    context = {"row": row, "admin_url": settings.PUBLIC_URL + admin_path}
+    for recipient in set(recipients) - {""}:
+        queue_mail(
+            recipient=recipient,
+            template_name=template_name,
+            context=context,
+            language=settings.LANGUAGE_CODE,
+        )
 
 
 @register_periodic_task(MIN_RETRY_DELAY)

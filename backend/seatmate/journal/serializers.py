@@ -26,7 +26,7 @@ class ConflictCopySerializer(serializers.Serializer[Any]):
     photos = JournalPhotoSerializer(many=True)
 
 
-class EntryVersionSerializer(RecordDeletionSerializer):
+class EntryVersionSerializer(serializers.Serializer[Any]):
     """The fields of a PUT or DELETE with which the server detects and resolves conflicts."""
 
     baseUpdatedAt = serializers.DateTimeField(
@@ -40,6 +40,12 @@ class EntryVersionSerializer(RecordDeletionSerializer):
         child=serializers.UUIDField(),
         required=False,
         write_only=True,
+    )
+
+
+class EntryDeletionSerializer(RecordDeletionSerializer, EntryVersionSerializer):
+    dayIndex = serializers.IntegerField(
+        source="day_index", min_value=1, max_value=1000, required=False
     )
 
 

@@ -17,7 +17,7 @@ from seatmate.journal.entries import EntryVersion, delete_entry, write_entry
 from seatmate.journal.models import JournalEntry, Photo
 from seatmate.journal.photos import store_photo
 from seatmate.journal.serializers import (
-    EntryVersionSerializer,
+    EntryDeletionSerializer,
     JournalEntrySerializer,
     PhotoSizeSerializer,
     PhotoUploadSerializer,
@@ -53,10 +53,16 @@ class JournalEntryView(APIView):
         )
         return build_record_response(request, JournalEntrySerializer, entry)
 
-    @extend_schema(parameters=[EntryVersionSerializer], responses=ENTRY_RESPONSES)
+    @extend_schema(parameters=[EntryDeletionSerializer], responses=ENTRY_RESPONSES)
     def delete(self, request: Request, id: UUID) -> Response:
-        version = EntryVersion(**validate_input(EntryVersionSerializer, request.query_params))
-        entry = delete_entry(account=get_account(request), entry_id=id, version=version)
+        data = validate_input(EntryDeletionSerializer, request.query_params)
+        entry = delete_entry(
+            account=get_account(request),
+            entry_id=id,
+            trip_id=data.pop("trip_id", None),
+            day_index=data.pop("day_index", None),
+            version=EntryVersion(**data),
+        )
         return build_record_response(request, JournalEntrySerializer, entry)
 
 

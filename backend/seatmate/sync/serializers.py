@@ -9,6 +9,11 @@ class TripFilterSerializer(serializers.Serializer[Any]):
 
 
 class RecordDeletionSerializer(serializers.Serializer[Any]):
+    tripId = serializers.UUIDField(
+        source="trip_id",
+        required=False,
+        help_text="Lets a deletion that overtakes the record's first PUT leave a tombstone.",
+    )
     updatedAt = serializers.DateTimeField(source="updated_at")
 
 

@@ -52,7 +52,11 @@ def lock_or_build_record(
     return record
 
 
-def lock_existing_record(model: type[Record], account: Account, record_id: UUID) -> Record:
+def lock_record_for_deletion(
+    model: type[Record], account: Account, record_id: UUID, trip_id: UUID | None
+) -> Record:
+    if trip_id:
+        return lock_or_build_record(model, account, record_id, trip_id)
     acquire_lock(account.pk)
     return get_object_or_404(model, pk=record_id, account=account)
 
@@ -101,10 +105,15 @@ def write_record(
 
 @transaction.atomic
 def delete_record(
-    model: type[Record], *, account: Account, record_id: UUID, updated_at: datetime
+    model: type[Record],
+    *,
+    account: Account,
+    record_id: UUID,
+    updated_at: datetime,
+    trip_id: UUID | None = None,
 ) -> Record:
     """Leave a tombstone unless the stored record is newer, and return the stored record."""
-    record = lock_existing_record(model, account, record_id)
+    record = lock_record_for_deletion(model, account, record_id, trip_id)
     if advance_timestamp(record, updated_at):
         record.deleted_at = record.updated_at
         record.erase_content()

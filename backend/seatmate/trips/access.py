@@ -7,22 +7,24 @@ from django.db.models import Q, QuerySet
 from django.http import Http404
 
 from seatmate.accounts.models import Account
-from seatmate.trips.models import Document, Trip, TripAccess, TripQuerySet
+from seatmate.trips.models import Document, Trip, TripQuerySet
 
 # Nearly every request runs this query, and building it with the ORM takes longer than running it.
-ACCESSIBLE_TRIP_IDS_SQL = """
-    SELECT trip_id FROM trips_tripaccess WHERE account_id = %(account_id)s AND NOT is_revoked
+ACCESS_SQL = """
+    SELECT account_id, trip_id FROM trips_tripaccess WHERE NOT is_revoked
     UNION
-    SELECT trip.id FROM trips_trip trip
+    SELECT customer.account_id, trip.id FROM trips_trip trip
     JOIN customers_customer customer ON customer.id = trip.customer_id
-    WHERE customer.account_id = %(account_id)s
+    WHERE customer.account_id IS NOT NULL
 """
 
 
 def get_accessible_trip_ids(account: Account) -> list[UUID]:
     """Return the trips that `account` linked and those of its customer records."""
     with connection.cursor() as cursor:
-        cursor.execute(ACCESSIBLE_TRIP_IDS_SQL, {"account_id": account.pk})
+        cursor.execute(
+            f"SELECT trip_id FROM ({ACCESS_SQL}) access WHERE account_id = %s", [account.pk]
+        )
         return [trip_id for (trip_id,) in cursor.fetchall()]
 
 
@@ -49,12 +51,8 @@ def get_accessible_documents(account: Account) -> QuerySet[Document]:
     return exclude_private_documents(documents, account)
 
 
-def get_account_trip_pairs(trips: QuerySet[Trip]) -> list[tuple[UUID, UUID]]:
-    """Return (account id, trip id) for each account with access to one of `trips`."""
-    links = TripAccess.objects.filter(trip__in=trips, is_revoked=False)
-    bound_trips = trips.filter(customer__account__isnull=False).order_by()
-    return list(
-        links.values_list("account_id", "trip_id").union(
-            bound_trips.values_list("customer__account_id", "id")
-        )
-    )
+def get_account_trip_pairs(trip_ids: list[UUID]) -> list[tuple[UUID, UUID]]:
+    """Return (account id, trip id) for each account with access to one of `trip_ids`."""
+    with connection.cursor() as cursor:
+        cursor.execute(f"SELECT * FROM ({ACCESS_SQL}) access WHERE trip_id = ANY(%s)", [trip_ids])
+        return list(cursor.fetchall())

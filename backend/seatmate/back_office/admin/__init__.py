@@ -1,3 +1,3 @@
-from seatmate.back_office.admin import tours, trips, vehicles
+from seatmate.back_office.admin import tours, trips
 
-__all__ = ["tours", "trips", "vehicles"]
+__all__ = ["tours", "trips"]

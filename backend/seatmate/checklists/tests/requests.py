@@ -22,8 +22,8 @@ def put_item(client, trip, item_id=None, offset_seconds=1, **fields):
     return client.put(f"/api/v1/checklist/{item_id or uuid.uuid4()}", body)
 
 
-def delete_item(client, item_id, offset_seconds=1):
-    query = urlencode({"updatedAt": build_timestamp(offset_seconds)})
+def delete_item(client, item_id, offset_seconds=1, **parameters):
+    query = urlencode({"updatedAt": build_timestamp(offset_seconds), **parameters})
     return client.delete(f"/api/v1/checklist/{item_id}?{query}")
 
 

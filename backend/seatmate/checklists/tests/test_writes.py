@@ -38,6 +38,14 @@ def test_earlier_write_does_not_restore_a_deleted_item(api_client, trip):
     assert put_item(api_client, trip, ITEM_ID, -20).status_code == 204
 
 
+def test_deletion_that_overtakes_the_first_write_wins(api_client, trip):
+    delete_item(api_client, ITEM_ID, -10, tripId=trip.pk)
+
+    put_item(api_client, trip, ITEM_ID, -20)
+
+    assert get_labels(api_client) == []
+
+
 def test_later_write_restores_a_deleted_item(api_client, trip):
     put_item(api_client, trip, ITEM_ID, -30)
     delete_item(api_client, ITEM_ID, -20)

@@ -100,6 +100,15 @@ def test_fellow_traveller_does_not_see_the_entry(put_entry, fellow_traveller_cli
     assert fellow_traveller_client.get("/api/v1/journal").json() == []
 
 
+def test_deletion_that_overtakes_the_first_write_wins(api_client, put_entry, trip):
+    query = urlencode(
+        {"updatedAt": build_timestamp(2), "installationId": PHONE, "tripId": trip.pk, "dayIndex": 2}
+    )
+    api_client.delete(f"/api/v1/journal/{ENTRY_ID}?{query}")
+
+    assert put_entry(minute=1).status_code == 204
+
+
 def test_deletion_erases_the_text(api_client, put_entry):
     put_entry()
 

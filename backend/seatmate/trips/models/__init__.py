@@ -1,9 +1,10 @@
 from seatmate.trips.models.documents import Document
-from seatmate.trips.models.tours import MeetingPoint, Tour, Vehicle
+from seatmate.trips.models.tours import Guide, MeetingPoint, Tour, Vehicle
 from seatmate.trips.models.trips import Participant, Trip, TripAccess, TripQuerySet, TripStatus
 
 __all__ = [
     "Document",
+    "Guide",
     "MeetingPoint",
     "Participant",
     "Tour",
