@@ -1,4 +1,4 @@
-import { useId } from 'react';
+import { type MouseEventHandler, useId } from 'react';
 
 const PALETTES = {
   light: { street: '#ffffff', block: '#dfe7e2', park: '#cfe5d2' },
@@ -19,11 +19,17 @@ const BLOCKS = [
 ] as const;
 
 /** A decorative street pattern; it shows no real map data. */
-export function SchematicStreets({ isDark }: { isDark: boolean }) {
+export function SchematicStreets({
+  isDark,
+  onClick,
+}: {
+  isDark: boolean;
+  onClick: MouseEventHandler;
+}) {
   const patternId = useId();
   const palette = PALETTES[isDark ? 'dark' : 'light'];
   return (
-    <svg aria-hidden width="100%" height="100%">
+    <svg onClick={onClick} aria-hidden width="100%" height="100%">
       <pattern
         id={patternId}
         width={250}

@@ -2,6 +2,7 @@ import type { Services } from '../../src/services/Services';
 import { FakeDialogs } from './FakeDialogs';
 import { FakeFiles } from './FakeFiles';
 import { FakeKeychain } from './FakeKeychain';
+import { FakeLocation } from './FakeLocation';
 import { FakeMapView } from './FakeMapView';
 import { FakeNetwork, type ServerConnection } from './FakeNetwork';
 import { FakePdfView } from './FakePdfView';
@@ -31,6 +32,7 @@ export function createFakeServices(connection: ServerConnection, disk: FakeDisk)
     locale: new FakeLocale(),
     network,
     photos: new FakePhotos(files),
+    location: new FakeLocation(),
     storage: new FakeStorage(disk.storage),
     MapView: FakeMapView as Services['MapView'],
     PdfView: FakePdfView,

@@ -37,6 +37,13 @@ export function createSwitches(
       Foreground: true,
       Background: false,
     }),
+    createSwitch('Location', services.location.mode, {
+      'Not asked': 'notAsked',
+      Precise: 'precise',
+      Approximate: 'approximate',
+      Denied: 'denied',
+      Unavailable: 'unavailable',
+    }),
     createSwitch('Language', services.locale.language, { English: 'en', German: 'de' }),
     createSwitch('Text size', fontScale, { '100%': 1, '135%': 1.35, '200%': 2, '310%': 3.1 }),
   ];

@@ -37,6 +37,7 @@ async function startDevelopmentServers(): Promise<void> {
   runManagementCommand('prepare_database');
   runManagementCommand('seed_demo');
   startPythonProcess(...UVICORN_ARGUMENTS, '--reload');
+  startPythonProcess('manage.py', 'simulate_bus', serverUrl);
 
   console.log('Building the preview…');
   await startPreviewServer({ port: previewPort, serverUrl, isDevelopmentBuild: true });

@@ -1,7 +1,7 @@
 import type { ApiClient } from './client';
 import { type FetchIfChanged, getIfChanged } from './conditional';
 import { deleteRecord, putRecord } from './records';
-import type { components } from './schema';
+import type { components, operations } from './schema';
 
 type StoredItem = components['schemas']['ChecklistItem'];
 
@@ -21,7 +21,7 @@ export function putChecklistItem(
 export function deleteChecklistItem(
   client: ApiClient,
   id: string,
-  updatedAt: string,
+  params: operations['checklist_destroy']['parameters']['query'],
 ): Promise<StoredItem | null> {
-  return deleteRecord(client, `/checklist/${id}`, { updatedAt });
+  return deleteRecord(client, `/checklist/${id}`, params);
 }

@@ -1,4 +1,3 @@
-import { hasStatus } from './ApiError';
 import type { ApiClient } from './client';
 
 /** Each function resolves to the stored record, or to null if the stored state is "deleted". */
@@ -16,21 +15,13 @@ export async function deleteRecord<Stored>(
   url: string,
   params: object,
 ): Promise<Stored | null> {
-  try {
-    // Repeats the name for each element of an array parameter.
-    const paramsSerializer = { indexes: null };
-    const response = await client.sendRequest<Stored>({
-      method: 'DELETE',
-      url,
-      params,
-      paramsSerializer,
-    });
-    return response.status === 204 ? null : response.data;
-  } catch (error) {
-    // The record was created and deleted before its first upload.
-    if (hasStatus(error, 404)) {
-      return null;
-    }
-    throw error;
-  }
+  // Repeats the name for each element of an array parameter.
+  const paramsSerializer = { indexes: null };
+  const response = await client.sendRequest<Stored>({
+    method: 'DELETE',
+    url,
+    params,
+    paramsSerializer,
+  });
+  return response.status === 204 ? null : response.data;
 }

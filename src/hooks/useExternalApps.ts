@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
 import type { Coordinates } from '../lib/coordinates';
+import { formatCoordinates } from '../lib/formatting';
 import { buildDirectionsUrl, buildPhoneUrl } from '../lib/links';
 import { useServices } from './useServices';
 
@@ -27,7 +28,7 @@ export function useExternalApps(): ExternalApps {
       openUrl(
         buildDirectionsUrl(destination, Platform.OS),
         t('common.directionsFailed'),
-        `${destination.lat}, ${destination.lon}`,
+        formatCoordinates(destination),
       ),
     openLink: url => openUrl(url, t('common.linkFailed'), url),
   };

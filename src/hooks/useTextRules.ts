@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { countCharacters } from '../lib/text';
 
 interface TextRules {
-  validate(value: string): true | string;
+  validate(value: unknown): true | string;
 }
 
 /** Returns a function that builds a form field's rules. Without `missingMessage`, it is optional. */
@@ -11,7 +11,7 @@ export function useTextRules(): (maxLength: number, missingMessage?: string) => 
   const { t } = useTranslation();
   return (maxLength, missingMessage) => ({
     validate(value) {
-      const length = countCharacters(value.trim());
+      const length = countCharacters(String(value).trim());
       if (length === 0 && missingMessage) {
         return missingMessage;
       }

@@ -1,4 +1,5 @@
 import { type CalendarDate, getDateTimeFormat, getLocalDate, MINUTE_MS } from './calendar';
+import type { Coordinates } from './coordinates';
 import type { Language } from './language';
 
 const LOCALES: Record<Language, string> = { en: 'en-GB', de: 'de-DE' };
@@ -69,4 +70,9 @@ export function formatFileSize(sizeBytes: number, language: Language): string {
 export function formatInitials(name: string): string {
   const [firstWord = '', ...otherWords] = name.trim().split(/\s+/);
   return [firstWord, otherWords.at(-1) ?? ''].map(([letter = '']) => letter.toUpperCase()).join('');
+}
+
+/** Five decimals, about one metre. */
+export function formatCoordinates({ lat, lon }: Coordinates): string {
+  return `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
 }

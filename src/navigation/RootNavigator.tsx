@@ -12,6 +12,7 @@ import { PhotoViewerScreen } from '../screens/journal/PhotoViewerScreen';
 import { LaunchScreen } from '../screens/launch/LaunchScreen';
 import { LinkBookingScreen } from '../screens/linking/LinkBookingScreen';
 import { VerifyBookerScreen } from '../screens/linking/VerifyBookerScreen';
+import { PoiEditorScreen } from '../screens/pois/PoiEditorScreen';
 import { RejectedChangesScreen } from '../screens/sync/RejectedChangesScreen';
 import { selectIsSignedIn } from '../store/session/selectors';
 import { useTheme } from '../theme/theme';
@@ -41,6 +42,7 @@ export function RootNavigator() {
             <Stack.Screen name="JournalEntry" component={JournalEntryScreen} />
             <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
             <Stack.Screen name="RejectedChanges" component={RejectedChangesScreen} />
+            <Stack.Screen name="PoiEditor" component={PoiEditorScreen} />
           </>
         ) : (
           <>

@@ -1,5 +1,6 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { BusStack } from './stacks/BusStack';
 import { JournalStack } from './stacks/JournalStack';
 import { MoreStack } from './stacks/MoreStack';
 import { TripsStack } from './stacks/TripsStack';
@@ -15,6 +16,7 @@ export function TabNavigator() {
     <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tabs.Screen name="TripsTab" component={TripsStack} />
       <Tabs.Screen name="JournalTab" component={JournalStack} />
+      <Tabs.Screen name="BusTab" component={BusStack} />
       <Tabs.Screen name="MoreTab" component={MoreStack} />
     </Tabs.Navigator>
   );

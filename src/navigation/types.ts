@@ -18,6 +18,10 @@ export type JournalStackParams = {
   Journal: undefined;
 };
 
+export type BusStackParams = {
+  Bus: (TripParams & { isExpanded?: boolean }) | undefined;
+};
+
 export type MoreStackParams = {
   More: undefined;
 };
@@ -25,7 +29,7 @@ export type MoreStackParams = {
 export type TabParams = {
   TripsTab: NavigatorScreenParams<TripsStackParams> | undefined;
   JournalTab: NavigatorScreenParams<JournalStackParams> | undefined;
-  BusTab: undefined;
+  BusTab: NavigatorScreenParams<BusStackParams> | undefined;
   OffersTab: undefined;
   MoreTab: NavigatorScreenParams<MoreStackParams> | undefined;
 };
@@ -43,12 +47,14 @@ export type RootStackParams = {
   JournalEntry: JournalDay;
   PhotoViewer: JournalDay & { photoIndex: number };
   RejectedChanges: undefined;
+  PoiEditor: TripParams & { poiId?: string };
 };
 
 type AllRouteParams = RootStackParams &
   TabParams &
   TripsStackParams &
   JournalStackParams &
+  BusStackParams &
   MoreStackParams;
 
 export interface ScreenProps<Name extends keyof AllRouteParams> {

@@ -7,6 +7,7 @@ import type { Keychain } from './keychain';
 import type { Lifecycle } from './lifecycle';
 import type { Linking } from './linking';
 import type { Locale } from './locale';
+import type { Location } from './location';
 import type { MapViewProps } from './mapView';
 import type { Network } from './network';
 import type { PdfViewProps } from './pdfView';
@@ -24,6 +25,7 @@ export interface Services {
   locale: Locale;
   network: Network;
   photos: Photos;
+  location: Location;
   storage: Storage;
   /** Null without a Maps key, because the native view then crashes on mount. */
   MapView: ComponentType<MapViewProps> | null;

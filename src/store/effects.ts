@@ -1,5 +1,5 @@
-import { buffers, eventChannel } from 'redux-saga';
-import { call, type SagaGenerator, select, take } from 'typed-redux-saga';
+import { buffers, channel as createChannel, eventChannel } from 'redux-saga';
+import { call, type SagaGenerator, select, take, takeEvery } from 'typed-redux-saga';
 
 import type { Unsubscribe } from '../lib/Emitter';
 import type { RootState } from './reducers';
@@ -38,5 +38,19 @@ export function* callAbortable<Result>(
 export function* waitUntil(isSatisfied: (state: RootState) => boolean): SagaGenerator<void> {
   while (!(yield* select(isSatisfied))) {
     yield* take('*');
+  }
+}
+
+/** Like `callAbortable`, and runs `handleEvent` for each event that `run` emits meanwhile. */
+export function* callWithEvents<Event>(
+  run: (signal: AbortSignal, emit: (event: Event) => void) => Promise<void>,
+  handleEvent: (event: Event) => SagaGenerator<unknown>,
+): SagaGenerator<void> {
+  const channel = createChannel<{ event: Event }>();
+  yield* takeEvery(channel, ({ event }: { event: Event }) => handleEvent(event));
+  try {
+    yield* callAbortable(signal => run(signal, event => channel.put({ event })));
+  } finally {
+    channel.close();
   }
 }

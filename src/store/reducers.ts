@@ -1,13 +1,17 @@
 import { combineReducers, type UnknownAction } from '@reduxjs/toolkit';
 
+import { busPositionsReducer } from './bus/slice';
 import { checklistCollection } from './checklist/collection';
 import { documentsReducer } from './documents/slice';
+import { emergencyReducer } from './emergency/slice';
 import { journalCollection } from './journal/collection';
+import { liveReducer } from './live/slice';
 import { networkReducer } from './network/slice';
 import { operatorResource } from './operator/resource';
 import { persistenceReducer, type StoredSlices } from './persistence/slice';
 import { photoUploadCollection } from './photos/collection';
 import { photoFilesReducer } from './photos/slice';
+import { poiCollection } from './pois/collection';
 import { profileResource } from './profile/resource';
 import { refreshReducer } from './refresh/slice';
 import { sessionReducer, signedIn, signedOut, stateRestored } from './session/slice';
@@ -29,10 +33,12 @@ export const deviceReducers = {
 
 /** Stored per account. */
 export const accountReducers = {
+  busPositions: busPositionsReducer,
   checklist: checklistCollection.reducer,
   journal: journalCollection.reducer,
   listVersions: listVersionsReducer,
   photoUploads: photoUploadCollection.reducer,
+  pois: poiCollection.reducer,
   profile: profileResource.reducer,
   trips: tripsResource.reducer,
   verificationPrompts: verificationPromptsReducer,
@@ -41,6 +47,8 @@ export const accountReducers = {
 /** Not stored; reset at sign-in and sign-out. */
 const transientAccountReducers = {
   documents: documentsReducer,
+  emergency: emergencyReducer,
+  live: liveReducer,
   photoFiles: photoFilesReducer,
   queueStatus: queueStatusReducer,
   refresh: refreshReducer,

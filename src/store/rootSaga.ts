@@ -2,7 +2,9 @@ import { call, cancel, delay, fork, type SagaGenerator, select, take } from 'typ
 
 import { getStoreContext } from './context';
 import { watchDocuments } from './documents/saga';
+import { emergencyResource, watchEmergencyReports } from './emergency/saga';
 import { watchLifecycle } from './lifecycle/saga';
+import { watchLiveConnection } from './live/saga';
 import { watchNetwork } from './network/saga';
 import { operatorResource } from './operator/resource';
 import { restoreState } from './persistence/saga';
@@ -17,10 +19,16 @@ import { tripsResource } from './trips/resource';
 
 const RESTART_DELAY_MS = 10_000;
 
-const ACCOUNT_RESOURCES: Resource[] = [tripsResource, profileResource];
+const ACCOUNT_RESOURCES: Resource[] = [tripsResource, profileResource, emergencyResource];
 
 /** These run from sign-in until sign-out or the session's expiry. */
-const ACCOUNT_SAGAS = [watchDocuments, watchSyncQueues, watchPhotoFiles];
+const ACCOUNT_SAGAS = [
+  watchDocuments,
+  watchSyncQueues,
+  watchPhotoFiles,
+  watchLiveConnection,
+  watchEmergencyReports,
+];
 
 /** Keeps an unexpected error in one feature from ending the sagas of all others. */
 function* restartOnError(saga: () => SagaGenerator<void>): SagaGenerator<void> {

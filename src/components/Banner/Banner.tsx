@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { type Tone, tones } from '../../theme/colors';
 import { useTheme } from '../../theme/theme';
-import { radii, spacing, typography } from '../../theme/tokens';
+import { maxFontScales, radii, spacing } from '../../theme/tokens';
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
 
@@ -21,7 +21,7 @@ export function Banner({
   icon,
   title,
   detail,
-  maxFontScale = typography.label.maxScale,
+  maxFontScale = maxFontScales.control,
 }: BannerProps) {
   const { colors } = useTheme();
   const { background, foreground } = tones[tone];

@@ -34,7 +34,8 @@ export function ListItem({
   onPress,
 }: ListItemProps) {
   const isNarrow = useIsNarrow();
-  const endIcon = icon ?? (onPress && !trailing && !action ? 'chevron-right' : undefined);
+  const endIcon =
+    icon ?? (onPress && !trailing && !action && !isNarrow ? 'chevron-right' : undefined);
   const content = (
     <>
       {!isNarrow && leading}

@@ -1,4 +1,4 @@
-import { type ReactElement, useRef } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -17,10 +17,11 @@ export function Pager({ pageKeys, pageIndex, onPageChange, renderPage }: PagerPr
   const { t } = useTranslation();
   const { width } = useWindowDimensions();
   const listRef = useRef<FlatList<string>>(null);
+  const [height, setHeight] = useState(0);
   const initialIndex = useRef(pageIndex).current;
   const showPage = (index: number) => listRef.current?.scrollToIndex({ index });
   return (
-    <View style={styles.pager}>
+    <View onLayout={event => setHeight(event.nativeEvent.layout.height)} style={styles.pager}>
       <FlatList
         ref={listRef}
         horizontal
@@ -28,7 +29,7 @@ export function Pager({ pageKeys, pageIndex, onPageChange, renderPage }: PagerPr
         showsHorizontalScrollIndicator={false}
         data={pageKeys}
         keyExtractor={key => key}
-        renderItem={({ item }) => <View style={[styles.page, { width }]}>{renderPage(item)}</View>}
+        renderItem={({ item }) => <View style={{ width, height }}>{renderPage(item)}</View>}
         getItemLayout={(_, index) => ({ length: width, offset: width * index, index })}
         initialScrollIndex={Math.min(initialIndex, pageKeys.length - 1)}
         initialNumToRender={1}
@@ -62,7 +63,6 @@ export function Pager({ pageKeys, pageIndex, onPageChange, renderPage }: PagerPr
 
 const styles = StyleSheet.create({
   pager: { flex: 1 },
-  page: { height: '100%' },
   button: { position: 'absolute', top: '50%', marginTop: -sizes.touchTarget / 2 },
   previous: { left: spacing.sm },
   next: { right: spacing.sm },

@@ -13,10 +13,9 @@ function createPartialStream({ isInterrupted }) {
   });
 }
 
-/** Each download attempt gets the next of `responseBodies`. */
-async function openDocuments(responseBodies, documents = [buildDocument()]) {
+async function openDocuments(createBody, documents = [buildDocument()]) {
   const server = new FakeServer();
-  server.setHandler('GET /documents/*/file', () => ({ body: responseBodies.shift() }));
+  server.setHandler('GET /documents/*/file', () => ({ body: createBody() }));
   await renderSignedInApp([buildTrip({ documents })], server);
   await pressControl(/Lake Garda/);
   await pressControl(/Documents/);
@@ -26,16 +25,19 @@ test.each([
   ['an interrupted download', () => createPartialStream({ isInterrupted: true })],
   ['a Wi-Fi login page', () => '<html>Hotel login</html>'],
 ])('%s shows the error and no saved badge', async (_name, createBody) => {
-  await openDocuments([createBody()]);
+  await openDocuments(createBody);
 
   expect(screen.getByText("Couldn't load document")).toBeOnTheScreen();
   expect(screen.queryByText('saved')).toBeNull();
 });
 
 test('the document opens after two failed attempts', async () => {
-  await openDocuments([createPartialStream({ isInterrupted: true }), '<html>', PDF_CONTENT]);
+  let body;
+  await openDocuments(() => body ?? createPartialStream({ isInterrupted: true }));
 
+  body = '<html>';
   await pressControl('Retry');
+  body = PDF_CONTENT;
   await pressControl('Retry');
   await pressControl(/Hotel voucher/);
 
@@ -43,19 +45,19 @@ test('the document opens after two failed attempts', async () => {
 });
 
 test('a running download shows its progress', async () => {
-  await openDocuments([createPartialStream({ isInterrupted: false })]);
+  await openDocuments(() => createPartialStream({ isInterrupted: false }));
 
   expect(screen.getByText('25%')).toBeOnTheScreen();
 });
 
 test('a complete download has the saved badge', async () => {
-  await openDocuments([PDF_CONTENT]);
+  await openDocuments(() => PDF_CONTENT);
 
   expect(screen.getByText('saved')).toBeOnTheScreen();
 });
 
 test('a trip without documents says so', async () => {
-  await openDocuments([], []);
+  await openDocuments(() => PDF_CONTENT, []);
 
   expect(screen.getByText('No documents yet')).toBeOnTheScreen();
 });

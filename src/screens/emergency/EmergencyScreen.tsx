@@ -12,6 +12,7 @@ import type { ScreenProps } from '../../navigation/types';
 import { selectOperator } from '../../store/operator/resource';
 import { selectTrip } from '../../store/trips/selectors';
 import { CallButton } from './CallButton';
+import { LocationReport } from './LocationReport';
 
 const GENERAL_EMERGENCY_NUMBER = '112';
 
@@ -44,6 +45,7 @@ export function EmergencyScreen({ route }: ScreenProps<'Emergency'>) {
             onPress={() => dialNumber(GENERAL_EMERGENCY_NUMBER)}
           />
         </Card>
+        {trip && <LocationReport tripId={trip.id} />}
         <Text variant="secondary" color="textSecondary" align="center">
           {t('emergency.worksOffline')}
         </Text>

@@ -10,7 +10,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { useExternalApps } from '../../hooks/useExternalApps';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useServices } from '../../hooks/useServices';
-import { formatDateTime } from '../../lib/formatting';
+import { formatCoordinates, formatDateTime } from '../../lib/formatting';
 import { useTheme } from '../../theme/theme';
 
 export function DepartureSection({ trip }: { trip: Trip }) {
@@ -27,9 +27,10 @@ export function DepartureSection({ trip }: { trip: Trip }) {
         {MapView && (
           <View aria-hidden pointerEvents="none" style={styles.map}>
             <MapView
-              center={departurePoint}
+              fitPoints={[departurePoint]}
+              fitKey={formatCoordinates(departurePoint)}
               markers={[
-                { id: 'departure', coordinates: departurePoint, view: <MapPin icon="bus-stop" /> },
+                { key: 'departure', coordinates: departurePoint, view: <MapPin icon="bus-stop" /> },
               ]}
               isDark={isDark}
             />

@@ -6,6 +6,7 @@ import type { Trip } from '../../api/trips';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { CoverImage } from '../../components/CoverImage';
+import { Divider } from '../../components/Divider';
 import { Icon } from '../../components/Icon';
 import { ImageCaption } from '../../components/ImageCaption';
 import { LabeledValue } from '../../components/LabeledValue';
@@ -15,6 +16,7 @@ import { useLanguage } from '../../hooks/useLanguage';
 import { formatDateRange, formatTime } from '../../lib/formatting';
 import { countTripDays, getCurrentDayIndex } from '../../lib/tripStatus';
 import { sizes, spacing } from '../../theme/tokens';
+import { NextMeetingRow } from '../bus/NextMeetingRow';
 
 interface TripCardProps {
   trip: Trip;
@@ -79,6 +81,12 @@ export function TripCard({ trip, now }: TripCardProps) {
           </View>
         </View>
       </Touchable>
+      {getCurrentDayIndex(trip, now) >= 1 && (
+        <>
+          <Divider />
+          <NextMeetingRow trip={trip} />
+        </>
+      )}
     </Card>
   );
 }

@@ -1,36 +1,93 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import MapView, { type LatLng, Marker, PROVIDER_GOOGLE } from 'react-native-maps';
 
-import type { Coordinates } from '../../lib/coordinates';
-import type { MapViewProps } from '../mapView';
+import { type Coordinates, getBounds } from '../../lib/coordinates';
+import { type MapMarker, type MapViewProps, MIN_SPAN_DEGREES } from '../mapView';
 
-const STREET_LEVEL_SPAN = { latitudeDelta: 0.004, longitudeDelta: 0.004 };
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
+// Leaves room for a pin and its label.
+const EDGE_PADDING = { top: 30, right: 90, bottom: 56, left: 90 };
+const MARKER_RENDER_DURATION_MS = 600;
 
 function toLatLng({ lat, lon }: Coordinates): LatLng {
   return { latitude: lat, longitude: lon };
 }
 
-export function GoogleMapView({ center, markers, isDark }: MapViewProps) {
-  const colorScheme = isDark ? 'dark' : 'light';
+function ViewMarker({ marker, zIndex }: { marker: MapMarker; zIndex: number }) {
+  // Tracking redraws the marker on every frame, so it is on only until the view has rendered.
+  const [isTracking, setIsTracking] = useState(true);
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setIsTracking(false), MARKER_RENDER_DURATION_MS);
+    return () => clearTimeout(timeoutId);
+  }, []);
+  return (
+    <Marker
+      coordinate={toLatLng(marker.coordinates)}
+      anchor={CENTER_ANCHOR}
+      zIndex={zIndex}
+      tracksViewChanges={isTracking}
+      onPress={marker.onPress}>
+      {marker.view}
+    </Marker>
+  );
+}
+
+function FittedMap({
+  markers,
+  fitPoints,
+  fitKey,
+  insets: { top, bottom } = { top: 0, bottom: 0 },
+  isDark,
+  onPress,
+}: MapViewProps) {
+  const mapRef = useRef<MapView>(null);
+  const hasFitted = useRef(false);
+  const [isReady, setIsReady] = useState(false);
+  const [hasLayout, setHasLayout] = useState(false);
+  const reportPress = ({ latitude, longitude }: LatLng) =>
+    onPress?.({ lat: latitude, lon: longitude });
+
+  const fitCamera = useEffectEvent(() => {
+    const corners = getBounds(fitPoints, MIN_SPAN_DEGREES).map(toLatLng);
+    mapRef.current?.fitToCoordinates(corners, {
+      edgePadding: EDGE_PADDING,
+      animated: hasFitted.current,
+    });
+    hasFitted.current = true;
+  });
+
+  useEffect(() => {
+    if (isReady && hasLayout) {
+      fitCamera();
+    }
+  }, [isReady, hasLayout, fitKey, top, bottom]);
+
   return (
     <MapView
-      // Android reads userInterfaceStyle only on mount.
-      key={colorScheme}
+      ref={mapRef}
       provider={PROVIDER_GOOGLE}
-      userInterfaceStyle={colorScheme}
-      region={{ ...toLatLng(center), ...STREET_LEVEL_SPAN }}
-      scrollEnabled={false}
-      zoomEnabled={false}
+      userInterfaceStyle={isDark ? 'dark' : 'light'}
+      // Also keeps Google's logo, which its terms require, above the bottom sheet.
+      mapPadding={isReady ? { top, bottom, left: 0, right: 0 } : undefined}
       rotateEnabled={false}
       pitchEnabled={false}
       toolbarEnabled={false}
+      moveOnMarkerPress={false}
+      onMapReady={() => setIsReady(true)}
+      onLayout={() => setHasLayout(true)}
+      onPress={event => reportPress(event.nativeEvent.coordinate)}
+      onPoiClick={event => reportPress(event.nativeEvent.coordinate)}
       style={StyleSheet.absoluteFill}>
-      {markers.map(marker => (
-        <Marker key={marker.id} coordinate={toLatLng(marker.coordinates)} anchor={CENTER_ANCHOR}>
-          {marker.view}
-        </Marker>
-      ))}
+      {isReady &&
+        markers.map((marker, index) => (
+          <ViewMarker key={marker.key} marker={marker} zIndex={index} />
+        ))}
     </MapView>
   );
+}
+
+export function GoogleMapView(props: MapViewProps) {
+  // Android reads userInterfaceStyle only on mount.
+  return <FittedMap key={String(props.isDark)} {...props} />;
 }

@@ -7,6 +7,7 @@ import { nativeFiles } from './files';
 import { GoogleMapView } from './GoogleMapView';
 import { nativeKeychain } from './keychain';
 import { nativeLocale } from './locale';
+import { createNativeLocation } from './location';
 import { NativePdfView } from './NativePdfView';
 import { createNativeNetwork } from './network';
 import { nativePhotos } from './photos';
@@ -14,6 +15,7 @@ import { nativeAppearance, nativeLifecycle, nativeLinking } from './system';
 
 export function createNativeServices(): Services {
   const { apiUrl, hasMapsKey } = readBuildConfig();
+  const storage = createAsyncStorage('seatmate');
   return {
     appearance: nativeAppearance,
     dialogs: nativeDialogs,
@@ -24,7 +26,8 @@ export function createNativeServices(): Services {
     locale: nativeLocale,
     network: createNativeNetwork(apiUrl),
     photos: nativePhotos,
-    storage: createAsyncStorage('seatmate'),
+    location: createNativeLocation(storage),
+    storage: storage,
     MapView: hasMapsKey ? GoogleMapView : null,
     PdfView: NativePdfView,
   };

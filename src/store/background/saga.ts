@@ -2,16 +2,16 @@ import { call, put, type SagaGenerator, select } from 'typed-redux-saga';
 
 import { getStoreContext } from '../context';
 import { waitUntil } from '../effects';
+import { TIME_CRITICAL_RESOURCE_NAMES } from '../live/resourceNames';
 import type { RootState } from '../reducers';
 import { refreshRequested } from '../refresh/slice';
 import { selectIsSignedIn } from '../session/selectors';
 import { syncRequested } from '../sync/actions';
-import { tripsResource } from '../trips/resource';
 
 function isIdle({ queueStatus, refresh }: RootState): boolean {
   return (
     Object.values(queueStatus).every(status => status === 'idle') &&
-    !Object.values(refresh).includes('loading')
+    TIME_CRITICAL_RESOURCE_NAMES.every(name => refresh[name] !== 'loading')
   );
 }
 
@@ -23,7 +23,7 @@ export function* runBackgroundSync(): SagaGenerator<void> {
     return;
   }
   yield* put(syncRequested());
-  yield* put(refreshRequested([tripsResource.name]));
+  yield* put(refreshRequested(TIME_CRITICAL_RESOURCE_NAMES));
   yield* waitUntil(state => isIdle(state) || !selectIsSignedIn(state));
   yield* call(storageWriter.flushChanges);
 }

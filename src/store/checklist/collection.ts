@@ -15,7 +15,7 @@ export const checklistCollection = createCollection<ChecklistItem>({
   fetchRecords: fetchChecklist,
   sendEntry: ({ record, isDeleted, updatedAt }, { client }) =>
     isDeleted
-      ? deleteChecklistItem(client, record.id, updatedAt)
+      ? deleteChecklistItem(client, record.id, { tripId: record.tripId, updatedAt })
       : putChecklistItem(client, record.id, { ...record, updatedAt }),
   getContentText: item => item.label,
 });

@@ -1,9 +1,8 @@
 import type { Action } from '@reduxjs/toolkit';
-import { buffers, channel } from 'redux-saga';
+import { buffers } from 'redux-saga';
 import {
   actionChannel,
   call,
-  cancel,
   put,
   type SagaGenerator,
   select,
@@ -15,7 +14,7 @@ import { downloadVerifiedFile, PARTIAL_FILE_SUFFIX, PDF_SIGNATURE } from '../../
 import type { TripDocument } from '../../api/trips';
 import { isCurrentTrip } from '../../lib/tripStatus';
 import { getStoreContext } from '../context';
-import { callAbortable } from '../effects';
+import { callWithEvents } from '../effects';
 import type { RootState } from '../reducers';
 import { refreshFinished } from '../refresh/slice';
 import { tripsResource } from '../trips/resource';
@@ -67,22 +66,24 @@ function* removeObsoleteFiles(): SagaGenerator<void> {
 function* transferDocument(document: TripDocument): SagaGenerator<void> {
   const { client, services } = yield* getStoreContext();
   const directory = yield* select(selectDocumentsDirectory);
-  const progressChannel = channel<number>();
-  const progressTask = yield* takeEvery(progressChannel, function* (progress: number) {
-    yield* put(downloadProgressed({ id: document.id, progress }));
-  });
-  yield* callAbortable(signal =>
-    downloadVerifiedFile(client, services.files, {
-      url: document.fileUrl,
-      path: `${directory}/${getFileName(document)}`,
-      signature: PDF_SIGNATURE,
-      sizeBytes: document.sizeBytes,
-      signal,
-      onProgress: receivedBytes =>
-        progressChannel.put(Math.min(receivedBytes / document.sizeBytes, 1)),
-    }),
+  yield* callWithEvents(
+    (signal, onProgress) =>
+      downloadVerifiedFile(client, services.files, {
+        url: document.fileUrl,
+        path: `${directory}/${getFileName(document)}`,
+        signature: PDF_SIGNATURE,
+        sizeBytes: document.sizeBytes,
+        signal,
+        onProgress,
+      }),
+    (receivedBytes: number) =>
+      put(
+        downloadProgressed({
+          id: document.id,
+          progress: Math.min(receivedBytes / document.sizeBytes, 1),
+        }),
+      ),
   );
-  yield* cancel(progressTask);
 }
 
 function* downloadIfMissing(documentId: string): SagaGenerator<void> {

@@ -12,10 +12,17 @@ export const journalCollection = createCollection<JournalEntry>({
   fetchRecords: fetchJournal,
   sendEntry({ record, isDeleted, updatedAt, baseUpdatedAt }, { client, installationId }) {
     const { id, tripId, dayIndex, text, photos, resolvedConflictIds } = record;
-    const version = { updatedAt, baseUpdatedAt, installationId, resolvedConflictIds };
+    const version = {
+      tripId,
+      dayIndex,
+      updatedAt,
+      baseUpdatedAt,
+      installationId,
+      resolvedConflictIds,
+    };
     return isDeleted
       ? deleteJournalEntry(client, id, version)
-      : putJournalEntry(client, id, { tripId, dayIndex, text, photos, ...version });
+      : putJournalEntry(client, id, { text, photos, ...version });
   },
   getContentText: entry => entry.text,
 });

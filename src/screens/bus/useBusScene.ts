@@ -1,0 +1,46 @@
+import { useState } from 'react';
+
+import type { Poi } from '../../api/pois';
+import type { Trip } from '../../api/trips';
+import { useLocation } from '../../hooks/useLocation';
+import { useNow } from '../../hooks/useNow';
+import { useAppSelector } from '../../hooks/useStore';
+import type { BusStatus } from '../../lib/busStatus';
+import { findNextMeeting, findRecentMeeting, type Meeting } from '../../lib/meetings';
+import type { LocationState } from '../../services/location';
+import { selectTripPois } from '../../store/pois/collection';
+import { useBusStatus } from './useBusStatus';
+
+const CLOCK_INTERVAL_MS = 10_000;
+
+/** Everything that the map and the sheet of the Bus screen show. */
+export interface BusScene {
+  trip: Trip;
+  now: number;
+  location: LocationState;
+  bus: BusStatus;
+  pois: Poi[];
+  target: Meeting | undefined;
+  /** The other of the next meeting and one that has just passed. */
+  alternativeTarget: Meeting | undefined;
+  selectTarget(meetingId: string): void;
+}
+
+export function useBusScene(trip: Trip): BusScene {
+  const now = useNow(CLOCK_INTERVAL_MS);
+  const [selectedId, selectTarget] = useState<string>();
+  const candidates =
+    trip.status === 'cancelled' ? [] : [findNextMeeting(trip, now), findRecentMeeting(trip, now)];
+  const meetings = candidates.filter(meeting => meeting !== undefined);
+  const target = meetings.find(meeting => meeting.id === selectedId) ?? meetings[0];
+  return {
+    trip,
+    now,
+    location: useLocation(),
+    bus: useBusStatus(trip, now),
+    pois: useAppSelector(state => selectTripPois(state, trip.id)),
+    target,
+    alternativeTarget: meetings.find(meeting => meeting !== target),
+    selectTarget,
+  };
+}

@@ -1,0 +1,4 @@
+import { tripsResource } from '../trips/resource';
+
+/** These are also polled, and refreshed in the background. */
+export const TIME_CRITICAL_RESOURCE_NAMES = [tripsResource.name];
