@@ -209,6 +209,58 @@ paths:
           description: No response body
         4XX:
           $ref: '#/components/responses/Error'
+  /deletion-requests:
+    post:
+      operationId: deletion_requests_create
+      tags:
+      - deletion-requests
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletionRequest'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /devices:
+    post:
+      operationId: devices_create
+      tags:
+      - devices
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DeviceRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+  /devices/{token}:
+    delete:
+      operationId: devices_destroy
+      parameters:
+      - in: path
+        name: token
+        schema:
+          type: string
+        required: true
+      tags:
+      - devices
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
   /documents/{id}/file:
     get:
       operationId: documents_file_retrieve
@@ -287,6 +339,26 @@ paths:
       responses:
         '204':
           description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+  /help:
+    get:
+      operationId: help_list
+      description: Lists the articles of all languages, so that a change of language
+        works offline.
+      tags:
+      - help
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/HelpArticle'
+          description: ''
         4XX:
           $ref: '#/components/responses/Error'
   /journal:
@@ -460,6 +532,92 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/Error'
+  /messages:
+    get:
+      operationId: messages_list
+      tags:
+      - messages
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Message'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /messages/{id}/receipt:
+    put:
+      operationId: messages_receipt_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - messages
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReceiptRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+  /offers:
+    get:
+      operationId: offers_list
+      tags:
+      - offers
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Offer'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /offers/{id}/enquiries:
+    post:
+      operationId: offers_enquiries_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - offers
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EnquiryRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
   /operator:
     get:
       operationId: operator_retrieve
@@ -619,6 +777,45 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Profile'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /profile/change-requests:
+    get:
+      operationId: profile_change_requests_list
+      tags:
+      - profile
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/ProfileChange'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: profile_change_requests_create
+      tags:
+      - profile
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ProfileChangeRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ProfileChange'
           description: ''
         4XX:
           $ref: '#/components/responses/Error'
@@ -921,6 +1118,30 @@ components:
       - phone
       - postalCode
       - street
+    DeletionRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        customerId:
+          type: string
+          format: uuid
+          nullable: true
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+        status:
+          enum:
+          - pending
+          - done
+          type: string
+      required:
+      - createdAt
+      - customerId
+      - id
+      - status
     DeparturePoint:
       type: object
       properties:
@@ -936,6 +1157,16 @@ components:
       - lat
       - lon
       - name
+    DeviceRequest:
+      type: object
+      properties:
+        token:
+          type: string
+          minLength: 1
+          maxLength: 255
+          pattern: ^[-a-zA-Z0-9_]+$
+      required:
+      - token
     Document:
       type: object
       properties:
@@ -1061,6 +1292,62 @@ components:
       required:
       - id
       - tripId
+    EnquiryRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        travellerCount:
+          type: integer
+          maximum: 20
+          minimum: 1
+        note:
+          type: string
+          default: ''
+          maxLength: 1000
+      required:
+      - id
+      - travellerCount
+    HelpArticle:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        language:
+          type: string
+        topic:
+          enum:
+          - bus
+          - emergency
+          - trips
+          - itinerary
+          - crew
+          - documents
+          - journal
+          - book
+          - checklist
+          - places
+          - messages
+          - offers
+          - offline
+          - profile
+          - appearance
+          - account
+          - deletion
+          - other
+          type: string
+        title:
+          type: string
+        body:
+          type: string
+      required:
+      - body
+      - id
+      - language
+      - title
+      - topic
     JournalEntry:
       type: object
       description: The fields of a PUT or DELETE with which the server detects and
@@ -1238,6 +1525,81 @@ components:
       - time
       - timezone
       - tripId
+    Message:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        tripId:
+          type: string
+          format: uuid
+          nullable: true
+        title:
+          type: string
+        body:
+          type: string
+        sentAt:
+          type: string
+          format: date-time
+        readAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - body
+      - id
+      - readAt
+      - sentAt
+      - title
+      - tripId
+    Offer:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        summary:
+          type: string
+        body:
+          type: string
+        images:
+          type: array
+          items:
+            type: string
+            format: uri
+        priceText:
+          type: string
+        startDate:
+          type: string
+          format: date
+          nullable: true
+        endDate:
+          type: string
+          format: date
+          nullable: true
+        validFrom:
+          type: string
+          format: date
+        validTo:
+          type: string
+          format: date
+        isRequested:
+          type: boolean
+      required:
+      - body
+      - endDate
+      - id
+      - images
+      - isRequested
+      - priceText
+      - startDate
+      - summary
+      - title
+      - validFrom
+      - validTo
     Operator:
       type: object
       properties:
@@ -1442,6 +1804,140 @@ components:
       - customer
       - deletionRequestedAt
       - email
+    ProfileChange:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        customerId:
+          type: string
+          format: uuid
+          readOnly: true
+        fields:
+          $ref: '#/components/schemas/ProfileFields'
+        status:
+          enum:
+          - pending
+          - applied
+          - rejected
+          type: string
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - createdAt
+      - customerId
+      - fields
+      - id
+      - status
+    ProfileChangeRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        fields:
+          $ref: '#/components/schemas/ProfileFieldsRequest'
+      required:
+      - fields
+      - id
+    ProfileFields:
+      type: object
+      description: Any subset of the editable fields, with the rules of the Customer
+        model.
+      properties:
+        firstName:
+          type: string
+          maxLength: 100
+        lastName:
+          type: string
+          maxLength: 100
+        birthDate:
+          type: string
+          format: date
+          title: Date of birth
+        street:
+          type: string
+          maxLength: 200
+        postalCode:
+          type: string
+          maxLength: 20
+        city:
+          type: string
+          maxLength: 100
+        country:
+          type: string
+          maxLength: 60
+        phone:
+          oneOf:
+          - type: string
+            pattern: ^\+?[ ()/.-]*([0-9][ ()/.-]*){5,}$
+            maxLength: 40
+          - type: string
+            maxLength: 0
+        email:
+          title: E-mail
+          oneOf:
+          - type: string
+            format: email
+            maxLength: 254
+          - type: string
+            maxLength: 0
+    ProfileFieldsRequest:
+      type: object
+      description: Any subset of the editable fields, with the rules of the Customer
+        model.
+      properties:
+        firstName:
+          type: string
+          minLength: 1
+          maxLength: 100
+        lastName:
+          type: string
+          minLength: 1
+          maxLength: 100
+        birthDate:
+          type: string
+          format: date
+          title: Date of birth
+        street:
+          type: string
+          maxLength: 200
+        postalCode:
+          type: string
+          maxLength: 20
+        city:
+          type: string
+          maxLength: 100
+        country:
+          type: string
+          maxLength: 60
+        phone:
+          oneOf:
+          - type: string
+            pattern: ^\+?[ ()/.-]*([0-9][ ()/.-]*){5,}$
+            maxLength: 40
+          - type: string
+            maxLength: 0
+        email:
+          title: E-mail
+          oneOf:
+          - type: string
+            format: email
+            maxLength: 254
+          - type: string
+            maxLength: 0
+    ReceiptRequest:
+      type: object
+      properties:
+        read:
+          type: boolean
+          description: False if only the notification was displayed.
+      required:
+      - read
     RefreshTokenRequest:
       type: object
       properties:

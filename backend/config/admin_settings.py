@@ -1,10 +1,14 @@
 """Appearance of the staff admin."""
 
+from django.templatetags.static import static
+
 UNFOLD = {
     "SITE_TITLE": "Seatmate",
     "SITE_HEADER": "Seatmate",
     "SITE_SUBHEADER": "Back office",
-    "SITE_SYMBOL": "directions_bus",
+    "SITE_ICON": lambda request: static("core/icon.png"),
+    "SITE_FAVICONS": [{"rel": "icon", "href": lambda request: static("core/icon.png")}],
+    "STYLES": [lambda request: static("core/admin.css")],
     "SITE_URL": None,
     "BORDER_RADIUS": "10px",
     "COLORS": {

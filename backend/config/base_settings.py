@@ -56,6 +56,10 @@ INSTALLED_APPS = [
     "seatmate.tracking",
     "seatmate.places",
     "seatmate.emergencies",
+    "seatmate.messaging",
+    "seatmate.offers",
+    "seatmate.help_center",
+    "seatmate.privacy",
 ]
 
 MIDDLEWARE = [

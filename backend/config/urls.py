@@ -16,6 +16,10 @@ api_patterns = [
     path("", include("seatmate.tracking.urls")),
     path("", include("seatmate.places.urls")),
     path("", include("seatmate.emergencies.urls")),
+    path("", include("seatmate.messaging.urls")),
+    path("", include("seatmate.offers.urls")),
+    path("", include("seatmate.help_center.urls")),
+    path("", include("seatmate.privacy.urls")),
 ]
 
 urlpatterns = [

@@ -1,22 +1,11 @@
-import re
 from typing import Any
 
 from django.contrib import admin
 from django.http import HttpRequest
-from django.utils.html import format_html
 from django.utils.timesince import timesince
 from unfold.admin import ModelAdmin
 
 from seatmate.core.models import Operator
-
-
-def format_link(url: str, text: str) -> str:
-    return format_html('<a class="text-link" href="{}">{}</a>', url, text)
-
-
-def format_phone_link(phone: str) -> str:
-    dialled_number = re.sub(r"\(0\)|[^\d+]", "", phone)
-    return format_link(f"tel:{dialled_number}", phone) if phone else "No number"
 
 
 class RequestAdmin(ModelAdmin):

@@ -1,3 +1,4 @@
+from django.core.serializers.json import DjangoJSONEncoder
 from django.db import models
 
 from seatmate.accounts.models import Account
@@ -27,6 +28,7 @@ class Customer(UuidModel):
     phone = models.CharField(max_length=40, blank=True, validators=[validate_phone])
     email = models.EmailField("e-mail", blank=True)
     created_at = models.DateTimeField(auto_now_add=True)
+    is_anonymized = models.BooleanField(default=False, editable=False)
 
     def __str__(self) -> str:
         return f"{self.full_name} ({self.customer_number})"
@@ -34,3 +36,24 @@ class Customer(UuidModel):
     @property
     def full_name(self) -> str:
         return f"{self.first_name} {self.last_name}"
+
+
+class ProfileChangeRequest(UuidModel):
+    class Status(models.TextChoices):
+        PENDING = "pending"
+        APPLIED = "applied"
+        REJECTED = "rejected"
+
+    account = models.ForeignKey(Account, models.CASCADE, related_name="change_requests")
+    customer = models.ForeignKey(Customer, models.CASCADE, related_name="+")
+    # Customer field name to the requested value.
+    fields = models.JSONField(encoder=DjangoJSONEncoder)
+    status = models.CharField(max_length=10, choices=Status.choices, default=Status.PENDING)
+    created_at = models.DateTimeField(auto_now_add=True)
+
+    class Meta:
+        verbose_name = "change request"
+        ordering = ["-created_at"]
+
+    def __str__(self) -> str:
+        return f"Change request of {self.created_at:%Y-%m-%d}"

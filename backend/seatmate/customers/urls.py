@@ -4,4 +4,5 @@ from seatmate.customers import views
 
 urlpatterns = [
     path("profile", views.ProfileView.as_view()),
+    path("profile/change-requests", views.ChangeRequestView.as_view()),
 ]

@@ -3,7 +3,8 @@ from django.db.models import QuerySet
 from django.http import HttpRequest
 from django.utils.timesince import timesince
 
-from seatmate.core.admin import RequestAdmin, format_link, format_phone_link
+from seatmate.core.admin import RequestAdmin
+from seatmate.core.templatetags.back_office_links import format_link, format_phone_link
 from seatmate.emergencies.models import EmergencyReport
 from seatmate.emergencies.services import acknowledge_reports
 from seatmate.trips.admin import TourScopedAdmin

@@ -56,3 +56,8 @@ def get_account_trip_pairs(trip_ids: list[UUID]) -> list[tuple[UUID, UUID]]:
     with connection.cursor() as cursor:
         cursor.execute(f"SELECT * FROM ({ACCESS_SQL}) access WHERE trip_id = ANY(%s)", [trip_ids])
         return list(cursor.fetchall())
+
+
+def get_account_ids(trips: QuerySet[Trip]) -> set[UUID]:
+    pairs = get_account_trip_pairs(list(trips.values_list("id", flat=True)))
+    return {account_id for account_id, _ in pairs}

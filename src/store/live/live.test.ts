@@ -49,7 +49,7 @@ test('the socket closes in the background', async () => {
   expect(listOpenSockets()).toEqual([]);
 });
 
-test('an ended session's socket does not reconnect in the next session', async () => {
+test('a new session has exactly one socket', async () => {
   server.endSessions();
   await device.setForeground(true);
 

@@ -1,3 +1,4 @@
+from contextlib import nullcontext
 from datetime import datetime
 from typing import Any
 
@@ -6,12 +7,13 @@ from django.contrib import admin
 from django.http import HttpRequest
 from unfold.admin import ModelAdmin, StackedInline
 
-from seatmate.back_office.admin.local_time import (
+from seatmate.back_office.change_messages.announcing import announce_tour_changes
+from seatmate.checklists.admin import TemplateAssignmentInline
+from seatmate.core.local_time import (
     LocalDateTimeField,
     convert_from_local_time,
     convert_to_local_time,
 )
-from seatmate.checklists.admin import TemplateAssignmentInline
 from seatmate.trips.models import MeetingPoint, Tour
 
 
@@ -66,3 +68,8 @@ class TourAdmin(ModelAdmin):
         if isinstance(inline, MeetingPointInline):
             kwargs["form_kwargs"] = {"tour": obj}
         return kwargs
+
+    def change_view(self, request: HttpRequest, object_id: str, **options: Any) -> Any:
+        tour = self.get_object(request, object_id) if request.method == "POST" else None
+        with announce_tour_changes(tour.pk) if tour else nullcontext():
+            return super().change_view(request, object_id, **options)

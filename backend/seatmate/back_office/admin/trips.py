@@ -1,3 +1,4 @@
+from contextlib import nullcontext
 from datetime import datetime
 from typing import Any
 
@@ -7,7 +8,8 @@ from django.db.models import QuerySet
 from django.http import HttpRequest
 from unfold.admin import ModelAdmin, TabularInline
 
-from seatmate.back_office.admin.local_time import (
+from seatmate.back_office.change_messages.announcing import announce_trip_changes
+from seatmate.core.local_time import (
     LocalDateTimeField,
     convert_from_local_time,
     convert_to_local_time,
@@ -75,3 +77,8 @@ class TripAdmin(ModelAdmin):
     @admin.display(description="Status")
     def get_status(self, trip: Trip) -> str:
         return trip.status.label
+
+    def change_view(self, request: HttpRequest, object_id: str, **options: Any) -> Any:
+        trip = self.get_object(request, object_id) if request.method == "POST" else None
+        with announce_trip_changes([trip.pk]) if trip else nullcontext():
+            return super().change_view(request, object_id, **options)
