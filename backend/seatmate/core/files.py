@@ -28,8 +28,8 @@ def delete_file_on_commit(name: str) -> None:
 
 
 def delete_rows_and_files(rows: QuerySet[Any]) -> None:
-    file_fields = [field.name for field in rows.model._meta.fields if isinstance(field, FileField)]
-    for names in rows.values_list(*file_fields):
-        for name in filter(None, names):
-            delete_file_on_commit(name)
+    for field in rows.model._meta.fields:
+        if isinstance(field, FileField):
+            for name in rows.exclude(**{field.name: ""}).values_list(field.name, flat=True):
+                delete_file_on_commit(name)
     rows.delete()

@@ -134,6 +134,15 @@ def test_no_file_remains_after_deletion(personal_data, run_admin_action, setting
     assert [path for path in settings.MEDIA_ROOT.rglob("*") if path.is_file()] == []
 
 
+def test_text_that_equals_a_file_name_does_not_delete_that_file(past_trip, run_admin_action):
+    other_file = DocumentFactory().file
+    JournalEntryFactory(trip=past_trip, text=other_file.name)
+
+    run_admin_action()
+
+    assert other_file.storage.exists(other_file.name)
+
+
 def test_account_with_nothing_linked_gets_a_confirmation(account, run_admin_action, mailoutbox):
     run_admin_action()
 
