@@ -1,3 +1,4 @@
+import { createServerPushChannel } from '../../src/services/serverPushChannel';
 import type { Services } from '../../src/services/Services';
 import { FakeDialogs } from './FakeDialogs';
 import { FakeFiles } from './FakeFiles';
@@ -5,6 +6,7 @@ import { FakeKeychain } from './FakeKeychain';
 import { FakeLocation } from './FakeLocation';
 import { FakeMapView } from './FakeMapView';
 import { FakeNetwork, type ServerConnection } from './FakeNetwork';
+import { FakeNotifications } from './FakeNotifications';
 import { FakePdfView } from './FakePdfView';
 import { FakePhotos } from './FakePhotos';
 import { type BackingMap, FakeStorage } from './FakeStorage';
@@ -33,7 +35,9 @@ export function createFakeServices(connection: ServerConnection, disk: FakeDisk)
     network,
     photos: new FakePhotos(files),
     location: new FakeLocation(),
+    notifications: new FakeNotifications(),
     storage: new FakeStorage(disk.storage),
+    createPushChannel: createServerPushChannel,
     MapView: FakeMapView as Services['MapView'],
     PdfView: FakePdfView,
   } satisfies Services;

@@ -25,6 +25,7 @@ interface ControlPanelProps {
 
 export function ControlPanel({ services, switches }: ControlPanelProps) {
   const openedUrl = useObservableValue(services.linking.lastOpenedUrl);
+  const notifications = useObservableValue(services.notifications.displayed);
   return (
     <>
       <h1>Simulated phone</h1>
@@ -33,6 +34,15 @@ export function ControlPanel({ services, switches }: ControlPanelProps) {
       ))}
       <h2>Last link handed to the system</h2>
       <output>{openedUrl ?? 'None'}</output>
+      <h2>Notifications</h2>
+      {notifications.length === 0 && 'None'}
+      {notifications.map(notification => (
+        <button
+          key={notification.target.notificationId}
+          onClick={() => services.notifications.tapNotification(notification)}>
+          {notification.title}
+        </button>
+      ))}
     </>
   );
 }

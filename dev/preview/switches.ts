@@ -44,6 +44,10 @@ export function createSwitches(
       Denied: 'denied',
       Unavailable: 'unavailable',
     }),
+    createSwitch('Notifications', services.notifications.isAllowed, {
+      Allowed: true,
+      Denied: false,
+    }),
     createSwitch('Language', services.locale.language, { English: 'en', German: 'de' }),
     createSwitch('Text size', fontScale, { '100%': 1, '135%': 1.35, '200%': 2, '310%': 3.1 }),
   ];

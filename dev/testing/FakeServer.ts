@@ -1,5 +1,6 @@
 import { type AxiosAdapter, AxiosError } from 'axios';
 
+import type { Message } from '../../src/api/messages';
 import type { ServerConnection } from '../fakes/FakeNetwork';
 import { API_URL, buildOperator, buildProfile, buildTrip } from './builders';
 import { FakeSocket } from './FakeSocket';
@@ -24,6 +25,14 @@ export interface FakeResponse {
 export type Handler = (request: FakeRequest) => FakeResponse | Promise<FakeResponse>;
 
 const PUBLIC_PATH = /^\/(auth\/(login|register|refresh|forgot)|operator|health)$/;
+const NO_CONTENT_ROUTES = [
+  'POST /auth/logout',
+  'HEAD /health',
+  'POST /devices',
+  'DELETE /devices/*',
+  'PUT /messages/*/receipt',
+  'POST /offers/*/enquiries',
+];
 
 export function buildErrorResponse(
   status: number,
@@ -40,6 +49,7 @@ export class FakeServer implements ServerConnection {
   readonly sockets: FakeSocket[] = [];
   trips = [buildTrip()];
   profile = buildProfile();
+  messages: Message[] = [];
 
   private readonly handlers = new Map<string, Handler>();
   private readonly accountIdsByToken = new Map<string, string>();
@@ -64,8 +74,8 @@ export class FakeServer implements ServerConnection {
         ? { body: { access: this.issueToken('access', accountId) } }
         : buildErrorResponse(401, 'session_ended');
     });
-    this.setHandler('POST /auth/logout', () => ({ status: 204 }));
-    this.setHandler('HEAD /health', () => ({ status: 204 }));
+    NO_CONTENT_ROUTES.forEach(route => this.setHandler(route, () => ({ status: 204 })));
+    this.setHandler('GET /messages', () => ({ body: this.messages }));
     this.setHandler('GET /operator', () => ({ body: buildOperator() }));
     this.setHandler('GET /profile', () => ({ body: this.profile }));
     this.setHandler('GET /trips', () => ({ body: this.trips }));

@@ -1,3 +1,4 @@
+import type { Message } from '../../src/api/messages';
 import type { Operator } from '../../src/api/operator';
 import type { Profile } from '../../src/api/profile';
 import type { MeetingPoint, Trip, TripDocument } from '../../src/api/trips';
@@ -90,6 +91,18 @@ export function buildProfile(overrides: Partial<Profile> = {}): Profile {
     email: 'ingrid@example.com',
     deletionRequestedAt: null,
     customer: null,
+    ...overrides,
+  };
+}
+
+export function buildMessage(overrides: Partial<Message> = {}): Message {
+  return {
+    id: 'message-1',
+    tripId: 'trip-1',
+    title: 'Dinner at seven',
+    body: 'On the terrace.',
+    sentAt: NOW,
+    readAt: null,
     ...overrides,
   };
 }

@@ -3,6 +3,7 @@ import { type FetchIfChanged, getIfChanged } from './conditional';
 import type { components } from './schema';
 
 export type Profile = components['schemas']['Profile'];
+export type Customer = components['schemas']['Customer'];
 export type Verification = components['schemas']['VerificationRequest'];
 
 export const fetchProfile: FetchIfChanged<Profile> = (client, etag) =>

@@ -25,6 +25,16 @@ export function getLocalDate(timestamp: number, timeZone: string): CalendarDate 
   return `${year}-${month}-${day}`;
 }
 
+/** "2027-05-12T16:30" on the phone's own clock, whose zone can change while the app runs. */
+export function getDeviceDateTime(timestamp: number): string {
+  const offsetMs = new Date(timestamp).getTimezoneOffset() * MINUTE_MS;
+  return new Date(timestamp - offsetMs).toISOString().slice(0, 16);
+}
+
+export function getDeviceDate(timestamp: number): CalendarDate {
+  return getDeviceDateTime(timestamp).slice(0, 10);
+}
+
 export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
   return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
 }

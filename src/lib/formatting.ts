@@ -1,4 +1,4 @@
-import { type CalendarDate, getDateTimeFormat, getLocalDate, MINUTE_MS } from './calendar';
+import { type CalendarDate, getDateTimeFormat, getDeviceDateTime, getLocalDate } from './calendar';
 import type { Coordinates } from './coordinates';
 import type { Language } from './language';
 
@@ -9,6 +9,8 @@ const DATE_STYLES = {
   weekday: { weekday: 'short' },
   /** 12 May */
   dayMonth: { day: 'numeric', month: 'long' },
+  /** 12 Jan */
+  shortDayMonth: { day: 'numeric', month: 'short' },
   /** Wed 12 May */
   weekdayDayMonth: { weekday: 'short', day: 'numeric', month: 'short' },
   /** 12 May 2027 */
@@ -45,10 +47,8 @@ export function formatTime(instant: string, timeZone: string): string {
   return getDateTimeFormat('en-GB', options).format(Date.parse(instant));
 }
 
-/** The 24-hour time on the phone's own clock, whose zone can change while the app runs. */
 export function formatDeviceTime(timestamp: number): string {
-  const offsetMs = new Date(timestamp).getTimezoneOffset() * MINUTE_MS;
-  return formatTime(new Date(timestamp - offsetMs).toISOString(), 'UTC');
+  return getDeviceDateTime(timestamp).slice(11);
 }
 
 /** "Wed 12 May, 06:30" in `timeZone`. */

@@ -16,7 +16,7 @@ export interface Meeting extends Coordinates {
   isDeparture?: boolean;
 }
 
-interface TripWithMeetings {
+export interface TripWithMeetings {
   id: string;
   timezone: string;
   departureTime: string;

@@ -3,6 +3,7 @@ import { getContext, type SagaGenerator } from 'typed-redux-saga';
 
 import type { ApiClient } from '../api/client';
 import type { Keychain } from '../services/keychain';
+import type { PushChannel } from '../services/PushChannel';
 import type { Services } from '../services/Services';
 import type { StorageWriter } from './persistence/StorageWriter';
 import type { RootState } from './reducers';
@@ -11,6 +12,7 @@ import type { RootState } from './reducers';
 export interface StoreContext {
   services: Services;
   client: ApiClient;
+  pushChannel: PushChannel;
   tokenStore: Keychain;
   storageWriter: StorageWriter;
 }

@@ -22,14 +22,17 @@ import { eraseLocalAccount } from './session/thunks';
 
 export type AppDispatch = ThunkDispatch<RootState, StoreContext, UnknownAction>;
 
-export interface AppStore extends Store<RootState> {
+interface ReduxStore extends Store<RootState> {
   dispatch: AppDispatch;
+}
+
+export interface AppStore extends ReduxStore {
   rootTask: Task;
   /** Runs a saga outside the root saga, for background handlers. */
   runSaga(saga: () => SagaGenerator<void>): Promise<void>;
 }
 
-function createStoreContext(services: Services, getDispatch: () => AppDispatch): StoreContext {
+function createStoreContext(services: Services, getStore: () => ReduxStore): StoreContext {
   const tokenStore = createTokenStore(services.keychain);
   const client = createApiClient({
     network: services.network,
@@ -37,21 +40,27 @@ function createStoreContext(services: Services, getDispatch: () => AppDispatch):
     tokenStore,
     onSessionExpired: code =>
       code === 'account_deleted'
-        ? getDispatch()(eraseLocalAccount())
-        : getDispatch()(sessionExpired()),
+        ? getStore().dispatch(eraseLocalAccount())
+        : getStore().dispatch(sessionExpired()),
     onServerReached: serverTime =>
-      getDispatch()(serverReached({ clockOffsetMs: serverTime - Date.now() })),
-    onServerUnreachable: () => getDispatch()(connectionLost()),
+      getStore().dispatch(serverReached({ clockOffsetMs: serverTime - Date.now() })),
+    onServerUnreachable: () => getStore().dispatch(connectionLost()),
   });
   const storageWriter = new StorageWriter(services.storage, status =>
-    getDispatch()(writeStatusChanged(status)),
+    getStore().dispatch(writeStatusChanged(status)),
   );
-  return { services, client, tokenStore, storageWriter };
+  const pushChannel = services.createPushChannel({
+    notifications: services.notifications,
+    getInstallationId: () => getStore().getState().session.installationId,
+    getInbox: () => getStore().getState().messages.data,
+    subscribeToInbox: listener => getStore().subscribe(listener),
+  });
+  return { services, client, pushChannel, tokenStore, storageWriter };
 }
 
 /** Creates the store that the UI and the background tasks share, and starts restoring it. */
 export function createAppStore(services: Services): AppStore {
-  const storeContext = createStoreContext(services, (): AppDispatch => store.dispatch);
+  const storeContext = createStoreContext(services, (): ReduxStore => store);
   const sagaMiddleware = createSagaMiddleware({ context: { storeContext } });
   const store = configureStore({
     reducer: rootReducer,

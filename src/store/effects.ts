@@ -1,7 +1,9 @@
+import type { Action } from '@reduxjs/toolkit';
 import { buffers, channel as createChannel, eventChannel } from 'redux-saga';
-import { call, type SagaGenerator, select, take, takeEvery } from 'typed-redux-saga';
+import { call, putResolve, type SagaGenerator, select, take, takeEvery } from 'typed-redux-saga';
 
 import type { Unsubscribe } from '../lib/Emitter';
+import type { AppThunk } from './context';
 import type { RootState } from './reducers';
 
 /** Runs `handleEvent` for each event of a service, in order, until the saga is cancelled. */
@@ -53,4 +55,9 @@ export function* callWithEvents<Event>(
   } finally {
     channel.close();
   }
+}
+
+/** Dispatches `thunk` and waits for it. The types of `putResolve` accept plain actions only. */
+export function putThunk(thunk: AppThunk<unknown>): SagaGenerator<unknown> {
+  return putResolve(thunk as unknown as Action);
 }

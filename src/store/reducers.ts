@@ -4,15 +4,25 @@ import { busPositionsReducer } from './bus/slice';
 import { checklistCollection } from './checklist/collection';
 import { documentsReducer } from './documents/slice';
 import { emergencyReducer } from './emergency/slice';
+import { helpResource } from './help/resource';
 import { journalCollection } from './journal/collection';
 import { liveReducer } from './live/slice';
+import { receiptCollection } from './messages/receipts';
+import { messagesResource } from './messages/resource';
 import { networkReducer } from './network/slice';
+import { enquiryCollection } from './offers/enquiries';
+import { offersResource } from './offers/resource';
 import { operatorResource } from './operator/resource';
 import { persistenceReducer, type StoredSlices } from './persistence/slice';
 import { photoUploadCollection } from './photos/collection';
 import { photoFilesReducer } from './photos/slice';
 import { poiCollection } from './pois/collection';
+import { changeRequestCollection } from './profile/changeRequests';
 import { profileResource } from './profile/resource';
+import { deviceCollection } from './push/devices';
+import { notificationHistoryReducer } from './push/history';
+import { pushReducer } from './push/slice';
+import { notificationTasksReducer } from './push/tasks';
 import { refreshReducer } from './refresh/slice';
 import { sessionReducer, signedIn, signedOut, stateRestored } from './session/slice';
 import { settingsReducer } from './settings/slice';
@@ -34,12 +44,20 @@ export const deviceReducers = {
 /** Stored per account. */
 export const accountReducers = {
   busPositions: busPositionsReducer,
+  changeRequests: changeRequestCollection.reducer,
   checklist: checklistCollection.reducer,
+  devices: deviceCollection.reducer,
+  enquiries: enquiryCollection.reducer,
+  help: helpResource.reducer,
   journal: journalCollection.reducer,
   listVersions: listVersionsReducer,
+  messages: messagesResource.reducer,
+  notificationHistory: notificationHistoryReducer,
+  offers: offersResource.reducer,
   photoUploads: photoUploadCollection.reducer,
   pois: poiCollection.reducer,
   profile: profileResource.reducer,
+  receipts: receiptCollection.reducer,
   trips: tripsResource.reducer,
   verificationPrompts: verificationPromptsReducer,
 };
@@ -59,7 +77,9 @@ const combinedReducer = combineReducers({
   ...accountReducers,
   ...transientAccountReducers,
   network: networkReducer,
+  notificationTasks: notificationTasksReducer,
   persistence: persistenceReducer,
+  push: pushReducer,
 });
 
 export type RootState = ReturnType<typeof combinedReducer>;

@@ -3,13 +3,18 @@ import { call, cancel, delay, fork, type SagaGenerator, select, take } from 'typ
 import { getStoreContext } from './context';
 import { watchDocuments } from './documents/saga';
 import { emergencyResource, watchEmergencyReports } from './emergency/saga';
+import { helpResource } from './help/resource';
 import { watchLifecycle } from './lifecycle/saga';
 import { watchLiveConnection } from './live/saga';
+import { messagesResource } from './messages/resource';
 import { watchNetwork } from './network/saga';
+import { offersResource } from './offers/resource';
 import { operatorResource } from './operator/resource';
 import { restoreState } from './persistence/saga';
 import { watchPhotoFiles } from './photos/saga';
 import { profileResource } from './profile/resource';
+import { watchNotificationTaps, watchPushMessages } from './push/saga';
+import { watchNotificationSchedule } from './push/scheduleSaga';
 import { type Resource, watchResources } from './refresh/saga';
 import { selectIsSignedIn } from './session/selectors';
 import { sessionExpired, signedIn, signedOut } from './session/slice';
@@ -19,7 +24,14 @@ import { tripsResource } from './trips/resource';
 
 const RESTART_DELAY_MS = 10_000;
 
-const ACCOUNT_RESOURCES: Resource[] = [tripsResource, profileResource, emergencyResource];
+const ACCOUNT_RESOURCES: Resource[] = [
+  tripsResource,
+  profileResource,
+  emergencyResource,
+  messagesResource,
+  offersResource,
+  helpResource,
+];
 
 /** These run from sign-in until sign-out or the session's expiry. */
 const ACCOUNT_SAGAS = [
@@ -28,6 +40,7 @@ const ACCOUNT_SAGAS = [
   watchPhotoFiles,
   watchLiveConnection,
   watchEmergencyReports,
+  watchPushMessages,
 ];
 
 /** Keeps an unexpected error in one feature from ending the sagas of all others. */
@@ -54,6 +67,8 @@ export function* rootSaga(): SagaGenerator<void> {
   yield* fork(watchLifecycle);
   yield* call(restoreState);
   yield* fork(watchNetwork);
+  yield* fork(watchNotificationTaps);
+  yield* fork(restartOnError, watchNotificationSchedule);
   yield* fork(watchResources, [operatorResource]);
 
   if (!(yield* select(selectIsSignedIn))) {

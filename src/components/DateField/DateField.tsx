@@ -14,6 +14,12 @@ export interface DateFieldProps<Values extends FieldValues> {
   /** The value is "year-month-day" as typed; `parseCalendarDate` normalises it. */
   name: Path<Values>;
   label: string;
+  isOptional?: boolean;
+}
+
+function isPlausibleBirthDate(text: string): boolean {
+  const date = parseCalendarDate(text);
+  return date !== null && date >= '1900' && Date.parse(date) <= Date.now();
 }
 
 /** A date of birth in three number fields, which is quicker than a picker for a distant year. */
@@ -21,6 +27,7 @@ export function DateField<Values extends FieldValues>({
   form,
   name,
   label,
+  isOptional = false,
 }: DateFieldProps<Values>) {
   const { t } = useTranslation();
   const monthRef = useRef<TextInput>(null);
@@ -28,7 +35,10 @@ export function DateField<Values extends FieldValues>({
   const { field, fieldState } = useController({
     control: form.control,
     name,
-    rules: { validate: value => parseCalendarDate(value) !== null || t('common.invalidDate') },
+    rules: {
+      validate: value =>
+        (isOptional && !/\d/.test(value)) || isPlausibleBirthDate(value) || t('common.invalidDate'),
+    },
   });
   const [year = '', month = '', day = ''] = String(field.value).split('-');
 

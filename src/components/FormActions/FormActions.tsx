@@ -11,12 +11,13 @@ import { Button } from '../Button';
 export interface FormActionsProps {
   submission: Submission;
   submitLabel: string;
+  variant?: 'primary' | 'danger';
   /** Secondary buttons. */
   children?: ReactNode;
 }
 
 /** The end of a form: its general error, and a submit button that retries after an outage. */
-export function FormActions({ submission, submitLabel, children }: FormActionsProps) {
+export function FormActions({ submission, submitLabel, variant, children }: FormActionsProps) {
   const { t } = useTranslation();
   const getErrorText = useErrorText();
   const { errorCode, isSubmitting, submitForm } = submission;
@@ -27,6 +28,7 @@ export function FormActions({ submission, submitLabel, children }: FormActionsPr
         <Banner tone="danger" icon="alert-circle-outline" title={getErrorText(errorCode)} />
       ) : null}
       <Button
+        variant={variant}
         label={isRetry ? t('common.retry') : submitLabel}
         isLoading={isSubmitting}
         onPress={submitForm}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useConfirmation } from '../../hooks/useConfirmation';
 import { createThemedStyles } from '../../theme/theme';
 import { maxFontScales, radii, spacing } from '../../theme/tokens';
 import { IconButton } from '../IconButton';
@@ -10,15 +11,22 @@ import { Text } from '../Text';
 
 export interface SheetProps {
   title: string;
+  /** Makes dismissing the sheet ask first. */
+  hasUnsavedInput?: boolean;
   onClose(): void;
   children: ReactNode;
 }
 
 /** A modal sheet for a short choice or form. It is open for as long as it is mounted. */
-export function Sheet({ title, onClose, children }: SheetProps) {
+export function Sheet({ title, hasUnsavedInput = false, onClose, children }: SheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const confirmAction = useConfirmation();
+  const dismissSheet = () =>
+    hasUnsavedInput
+      ? confirmAction(t('common.discardInput', { returnObjects: true }), onClose)
+      : onClose();
   return (
     <Modal
       aria-label={title}
@@ -26,13 +34,13 @@ export function Sheet({ title, onClose, children }: SheetProps) {
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
-      onRequestClose={onClose}>
+      onRequestClose={dismissSheet}>
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
         <Pressable
           aria-hidden
           focusable={false}
           tabIndex={-1}
-          onPress={onClose}
+          onPress={dismissSheet}
           style={[styles.dismissArea, { minHeight: insets.top + spacing.lg }]}
         />
         <View style={styles.sheet}>
@@ -44,7 +52,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
               style={styles.title}>
               {title}
             </Text>
-            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+            <IconButton icon="close" label={t('common.close')} onPress={dismissSheet} />
           </View>
           <ScrollView
             keyboardShouldPersistTaps="handled"

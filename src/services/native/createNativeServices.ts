@@ -1,5 +1,6 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 
+import { createServerPushChannel } from '../serverPushChannel';
 import type { Services } from '../Services';
 import { readBuildConfig } from './config';
 import { nativeDialogs } from './dialogs';
@@ -10,6 +11,7 @@ import { nativeLocale } from './locale';
 import { createNativeLocation } from './location';
 import { NativePdfView } from './NativePdfView';
 import { createNativeNetwork } from './network';
+import { createNativeNotifications } from './notifications';
 import { nativePhotos } from './photos';
 import { nativeAppearance, nativeLifecycle, nativeLinking } from './system';
 
@@ -27,7 +29,9 @@ export function createNativeServices(): Services {
     network: createNativeNetwork(apiUrl),
     photos: nativePhotos,
     location: createNativeLocation(storage),
+    notifications: createNativeNotifications(),
     storage: storage,
+    createPushChannel: createServerPushChannel,
     MapView: hasMapsKey ? GoogleMapView : null,
     PdfView: NativePdfView,
   };

@@ -8,8 +8,9 @@ import { refreshRequested } from '../refresh/slice';
 import { selectIsSignedIn } from '../session/selectors';
 import { syncRequested } from '../sync/actions';
 
-function isIdle({ queueStatus, refresh }: RootState): boolean {
+function isIdle({ notificationTasks, queueStatus, refresh }: RootState): boolean {
   return (
+    notificationTasks.runningCount === 0 &&
     Object.values(queueStatus).every(status => status === 'idle') &&
     TIME_CRITICAL_RESOURCE_NAMES.every(name => refresh[name] !== 'loading')
   );
@@ -24,6 +25,10 @@ export function* runBackgroundSync(): SagaGenerator<void> {
   }
   yield* put(syncRequested());
   yield* put(refreshRequested(TIME_CRITICAL_RESOURCE_NAMES));
-  yield* waitUntil(state => isIdle(state) || !selectIsSignedIn(state));
-  yield* call(storageWriter.flushChanges);
+  const isFinished = (state: RootState) => isIdle(state) || !selectIsSignedIn(state);
+  // Checked again after the write, because a finished refresh can start further work.
+  do {
+    yield* waitUntil(isFinished);
+    yield* call(storageWriter.flushChanges);
+  } while (!(yield* select(isFinished)));
 }

@@ -1,4 +1,3 @@
-import type { Action } from '@reduxjs/toolkit';
 import { buffers } from 'redux-saga';
 import {
   actionChannel,
@@ -16,8 +15,7 @@ import { isCurrentTrip } from '../../lib/tripStatus';
 import { getStoreContext } from '../context';
 import { callWithEvents } from '../effects';
 import type { RootState } from '../reducers';
-import { refreshFinished } from '../refresh/slice';
-import { tripsResource } from '../trips/resource';
+import { isSuccessfulTripsRefresh } from '../trips/resource';
 import { selectTrips } from '../trips/selectors';
 import {
   getFileName,
@@ -114,14 +112,6 @@ function* downloadCurrentDocuments(): SagaGenerator<void> {
       yield* downloadIfMissing(document.id);
     }
   }
-}
-
-function isSuccessfulTripsRefresh(action: Action): boolean {
-  return (
-    refreshFinished.match(action) &&
-    action.payload.name === tripsResource.name &&
-    action.payload.status === 'succeeded'
-  );
 }
 
 export function* watchDocuments(): SagaGenerator<void> {

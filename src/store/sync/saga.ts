@@ -6,7 +6,7 @@ import { getStoreContext } from '../context';
 import { waitUntil } from '../effects';
 import type { RootState } from '../reducers';
 import { selectAccountDirectory } from '../session/selectors';
-import { recordAccepted, recordRejected } from './actions';
+import { recordAccepted, recordDiscarded, recordRejected } from './actions';
 import { passFinished, passStarted } from './queueStatus';
 import { selectQueuedOperations } from './selectors';
 import type { Collection, QueueName } from './types';
@@ -36,7 +36,11 @@ function* sendRecord(collection: Collection, id: string): SagaGenerator<void> {
     if (!isPermanentRejection(error)) {
       throw error;
     }
-    yield* put(recordRejected({ ...sentVersion, errorCode: error.code }));
+    yield* put(
+      collection.isInternal
+        ? recordDiscarded(sentVersion)
+        : recordRejected({ ...sentVersion, errorCode: error.code }),
+    );
   }
 }
 

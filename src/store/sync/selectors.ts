@@ -37,4 +37,5 @@ export const selectQueuedOperations = (state: RootState, queueName: QueueName): 
     ({ collection, entry }) => entry.status === 'pending' && collection.queueName === queueName,
   );
 
-export const selectUnsentCount = (state: RootState): number => selectUnsentOperations(state).length;
+export const selectUnsentCount = (state: RootState): number =>
+  selectUnsentOperations(state).filter(({ collection }) => !collection.isInternal).length;

@@ -40,6 +40,8 @@ export interface CollectionOptions<Value extends SyncRecord> {
   /** The reducer must be mounted under this name. */
   name: string;
   queueName: QueueName;
+  /** The records are not the traveller's input: they are not counted, and a rejection drops them. */
+  isInternal?: boolean;
   /** Omitted if the server has no list of these records. */
   fetchRecords?: FetchIfChanged<Value[]>;
   /** Must be idempotent. Resolves to the stored record, or to null if there is none to keep. */
