@@ -1,5 +1,6 @@
-import { NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useState } from 'react';
 
 import { useAppSelector } from '../hooks/useStore';
 import { CreateAccountScreen } from '../screens/auth/CreateAccountScreen';
@@ -12,13 +13,17 @@ import { PhotoViewerScreen } from '../screens/journal/PhotoViewerScreen';
 import { LaunchScreen } from '../screens/launch/LaunchScreen';
 import { LinkBookingScreen } from '../screens/linking/LinkBookingScreen';
 import { VerifyBookerScreen } from '../screens/linking/VerifyBookerScreen';
+import { MessageScreen } from '../screens/messages/MessageScreen';
+import { OfferDetailScreen } from '../screens/offers/OfferDetailScreen';
 import { PoiEditorScreen } from '../screens/pois/PoiEditorScreen';
+import { ProfileEditorScreen } from '../screens/profile/ProfileEditorScreen';
 import { RejectedChangesScreen } from '../screens/sync/RejectedChangesScreen';
 import { selectIsSignedIn } from '../store/session/selectors';
 import { useTheme } from '../theme/theme';
 import { buildNavigationTheme } from './navigationTheme';
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParams } from './types';
+import { useNotificationRouting } from './useNotificationRouting';
 
 const Stack = createNativeStackNavigator<RootStackParams>();
 
@@ -26,12 +31,18 @@ export function RootNavigator() {
   const theme = useTheme();
   const isRestored = useAppSelector(state => state.persistence.restoreStatus === 'restored');
   const isSignedIn = useAppSelector(selectIsSignedIn);
+  const navigationRef = useNavigationContainerRef<RootStackParams>();
+  const [isReady, setIsReady] = useState(false);
+  useNotificationRouting(navigationRef, isReady);
 
   if (!isRestored) {
     return <LaunchScreen />;
   }
   return (
-    <NavigationContainer theme={buildNavigationTheme(theme)}>
+    <NavigationContainer
+      ref={navigationRef}
+      onReady={() => setIsReady(true)}
+      theme={buildNavigationTheme(theme)}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {isSignedIn ? (
           <>
@@ -43,6 +54,9 @@ export function RootNavigator() {
             <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
             <Stack.Screen name="RejectedChanges" component={RejectedChangesScreen} />
             <Stack.Screen name="PoiEditor" component={PoiEditorScreen} />
+            <Stack.Screen name="OfferDetail" component={OfferDetailScreen} />
+            <Stack.Screen name="Message" component={MessageScreen} />
+            <Stack.Screen name="ProfileEditor" component={ProfileEditorScreen} />
           </>
         ) : (
           <>

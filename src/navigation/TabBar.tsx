@@ -1,3 +1,4 @@
+import { useIsNarrow } from '../hooks/useIsNarrow';
 import {
   BottomTabBarHeightCallbackContext,
   type BottomTabBarProps,
@@ -24,6 +25,8 @@ const TAB_ICONS: Record<keyof TabParams, IconName> = {
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  // A pill would cut into the corners of a label that fills its tab.
+  const isNarrow = useIsNarrow();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
 
   function pressTab(route: (typeof state.routes)[number], isSelected: boolean): void {
@@ -40,7 +43,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       onLayout={event => reportHeight?.(event.nativeEvent.layout.height)}
       style={[styles.container, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}>
       <View style={styles.backdrop} />
-      <View role="tablist" style={styles.bar}>
+      <View role="tablist" style={[styles.bar, isNarrow && styles.narrowBar]}>
         {state.routes.map((route, index) => {
           const name = route.name as keyof TabParams;
           const isSelected = index === state.index;
@@ -52,7 +55,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               aria-selected={isSelected}
               aria-label={t(`common.tabs.${name}`)}
               onPress={() => pressTab(route, isSelected)}
-              style={[styles.tab, isSelected && styles.selected]}>
+              style={[styles.tab, isNarrow && styles.narrowTab, isSelected && styles.selected]}>
               <Icon name={TAB_ICONS[name]} color={color} />
               <Text variant="tab" color={color} numberOfLines={1}>
                 {t(`common.tabs.${name}`)}
@@ -91,5 +94,7 @@ const useStyles = createThemedStyles(({ colors, floatingElevation }) => ({
     height: sizes.button,
     borderRadius: radii.pill,
   },
+  narrowBar: { borderRadius: radii.card },
+  narrowTab: { borderRadius: radii.field },
   selected: { backgroundColor: colors.primary },
 }));

@@ -3,6 +3,7 @@ import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigat
 import { BusStack } from './stacks/BusStack';
 import { JournalStack } from './stacks/JournalStack';
 import { MoreStack } from './stacks/MoreStack';
+import { OffersStack } from './stacks/OffersStack';
 import { TripsStack } from './stacks/TripsStack';
 import { TabBar } from './TabBar';
 import type { TabParams } from './types';
@@ -17,6 +18,7 @@ export function TabNavigator() {
       <Tabs.Screen name="TripsTab" component={TripsStack} />
       <Tabs.Screen name="JournalTab" component={JournalStack} />
       <Tabs.Screen name="BusTab" component={BusStack} />
+      <Tabs.Screen name="OffersTab" component={OffersStack} />
       <Tabs.Screen name="MoreTab" component={MoreStack} />
     </Tabs.Navigator>
   );

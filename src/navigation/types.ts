@@ -8,10 +8,11 @@ interface TripParams {
 
 export type TripsStackParams = {
   Trips: undefined;
-  TripDetail: TripParams;
+  TripDetail: TripParams & { messageId?: string };
   Documents: TripParams;
   Checklist: TripParams;
   TripJournal: TripParams;
+  Messages: undefined;
 };
 
 export type JournalStackParams = {
@@ -22,15 +23,24 @@ export type BusStackParams = {
   Bus: (TripParams & { isExpanded?: boolean }) | undefined;
 };
 
+export type OffersStackParams = {
+  Offers: undefined;
+};
+
 export type MoreStackParams = {
   More: undefined;
+  Messages: undefined;
+  Profile: undefined;
+  Help: undefined;
+  HelpArticle: { articleId: string };
+  DataDeletion: undefined;
 };
 
 export type TabParams = {
   TripsTab: NavigatorScreenParams<TripsStackParams> | undefined;
   JournalTab: NavigatorScreenParams<JournalStackParams> | undefined;
   BusTab: NavigatorScreenParams<BusStackParams> | undefined;
-  OffersTab: undefined;
+  OffersTab: NavigatorScreenParams<OffersStackParams> | undefined;
   MoreTab: NavigatorScreenParams<MoreStackParams> | undefined;
 };
 
@@ -48,6 +58,9 @@ export type RootStackParams = {
   PhotoViewer: JournalDay & { photoIndex: number };
   RejectedChanges: undefined;
   PoiEditor: TripParams & { poiId?: string };
+  OfferDetail: { offerId: string };
+  Message: { messageId: string };
+  ProfileEditor: undefined;
 };
 
 type AllRouteParams = RootStackParams &
@@ -55,6 +68,7 @@ type AllRouteParams = RootStackParams &
   TripsStackParams &
   JournalStackParams &
   BusStackParams &
+  OffersStackParams &
   MoreStackParams;
 
 export interface ScreenProps<Name extends keyof AllRouteParams> {

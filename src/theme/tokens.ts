@@ -16,7 +16,7 @@ export const sizes = {
 export const durations = { press: 120, indicator: 220, pulse: 900 } as const;
 
 /** Limits of the system's font scale for text that must fit a fixed area. */
-export const maxFontScales = { tab: 1.15, header: 1.25, control: 1.6 } as const;
+export const maxFontScales = { tab: 1.05, header: 1.25, control: 1.6 } as const;
 
 // Each weight is its own family: with fontWeight, Android falls back to the system font.
 export const fonts = {

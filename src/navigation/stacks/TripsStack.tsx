@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { ChecklistScreen } from '../../screens/checklist/ChecklistScreen';
 import { DocumentsScreen } from '../../screens/documents/DocumentsScreen';
 import { TripJournalScreen } from '../../screens/journal/TripJournalScreen';
+import { MessagesScreen } from '../../screens/messages/MessagesScreen';
 import { TripDetailScreen } from '../../screens/tripDetail/TripDetailScreen';
 import { TripsScreen } from '../../screens/trips/TripsScreen';
 import type { TripsStackParams } from '../types';
@@ -17,6 +18,7 @@ export function TripsStack() {
       <Stack.Screen name="Documents" component={DocumentsScreen} />
       <Stack.Screen name="Checklist" component={ChecklistScreen} />
       <Stack.Screen name="TripJournal" component={TripJournalScreen} />
+      <Stack.Screen name="Messages" component={MessagesScreen} />
     </Stack.Navigator>
   );
 }

@@ -1,4 +1,3 @@
-import { isCurrentTrip } from '../../lib/tripStatus';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,6 +7,7 @@ import { Text } from '../../components/Text';
 import { useExternalApps } from '../../hooks/useExternalApps';
 import { formatTime } from '../../lib/formatting';
 import { hasMeetingPassed } from '../../lib/meetings';
+import { isCurrentTrip } from '../../lib/tripStatus';
 import { spacing } from '../../theme/tokens';
 import { formatBusAge } from './formatBusAge';
 import { LocationPrompt } from './LocationPrompt';

@@ -7,7 +7,6 @@ import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { FormField } from '../../components/FormField';
 import { Sheet } from '../../components/Sheet';
-import { useConfirmation } from '../../hooks/useConfirmation';
 import { useAppDispatch } from '../../hooks/useStore';
 import { useSubmission } from '../../hooks/useSubmission';
 import { useTextRules } from '../../hooks/useTextRules';
@@ -28,11 +27,9 @@ export function ItemSheet({ tripId, item, categories, onDelete, onClose }: ItemS
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const buildRules = useTextRules();
-  const confirmAction = useConfirmation();
   const defaultCategory = t('checklist.defaultCategory');
   const [category, setCategory] = useState<string | null>(item?.category ?? defaultCategory);
   const form = useForm({ defaultValues: { label: item?.label ?? '', newCategory: '' } });
-  const { isDirty } = form.formState;
 
   const { submitForm } = useSubmission(form, ({ label, newCategory }) => {
     const values = { label: label.trim(), category: category ?? matchCategory(newCategory.trim()) };
@@ -46,16 +43,11 @@ export function ItemSheet({ tripId, item, categories, onDelete, onClose }: ItemS
     );
   }
 
-  function closeSheet(): void {
-    if (isDirty) {
-      confirmAction(t('common.discardInput', { returnObjects: true }), onClose);
-    } else {
-      onClose();
-    }
-  }
-
   return (
-    <Sheet title={t(item ? 'checklist.editItem' : 'checklist.addItem')} onClose={closeSheet}>
+    <Sheet
+      title={t(item ? 'checklist.editItem' : 'checklist.addItem')}
+      hasUnsavedInput={form.formState.isDirty}
+      onClose={onClose}>
       <FormField
         form={form}
         name="label"

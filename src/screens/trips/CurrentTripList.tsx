@@ -7,9 +7,11 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { useContentStyle } from '../../hooks/useContentStyle';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
+import { useAppSelector } from '../../hooks/useStore';
 import { tripsResource } from '../../store/trips/resource';
 import { coachImage } from '../../theme/images';
 import { spacing } from '../../theme/tokens';
+import { NotificationPrompt } from './NotificationPrompt';
 import { TripCard } from './TripCard';
 import { VerificationPrompt } from './VerificationPrompt';
 
@@ -23,6 +25,7 @@ export function CurrentTripList({ trips, now }: CurrentTripListProps) {
   const navigation = useNavigation();
   const contentStyle = useContentStyle();
   const refreshControl = useRefreshControl(tripsResource);
+  const hasAnsweredPushPrompt = useAppSelector(state => state.settings.hasAnsweredPushPrompt);
   const openLinkBooking = () => navigation.navigate('LinkBooking');
 
   return (
@@ -32,6 +35,9 @@ export function CurrentTripList({ trips, now }: CurrentTripListProps) {
       initialNumToRender={2}
       contentContainerStyle={contentStyle}
       refreshControl={refreshControl}
+      ListHeaderComponent={
+        trips.length > 0 && !hasAnsweredPushPrompt ? <NotificationPrompt /> : null
+      }
       ListEmptyComponent={
         <EmptyState
           image={coachImage}

@@ -13,6 +13,7 @@ import { selectProfile } from '../../store/profile/resource';
 import { tripsResource } from '../../store/trips/resource';
 import { selectAreTripsLoaded, selectTrips } from '../../store/trips/selectors';
 import { spacing } from '../../theme/tokens';
+import { InboxButton } from '../messages/InboxButton';
 import { CurrentTripList } from './CurrentTripList';
 import { TripHistoryList } from './TripHistoryList';
 import { useLinkStep } from './useLinkStep';
@@ -41,6 +42,7 @@ export function TripsScreen() {
     <Screen
       title={t('trips.title')}
       subtitle={name ? t(`trips.greetings.${getTimeOfDay(now)}`, { name }) : t('trips.welcome')}
+      actions={<InboxButton />}
       tripId={currentTrips[0]?.id}>
       <View style={styles.segments}>
         <SegmentedControl
