@@ -117,6 +117,75 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/Error'
+  /books:
+    post:
+      operationId: books_create
+      tags:
+      - books
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BookRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '202':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Book'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /books/{id}:
+    get:
+      operationId: books_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - books
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Book'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /books/{id}/file:
+    get:
+      operationId: books_file_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - books
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
   /checklist:
     get:
       operationId: checklist_list
@@ -931,6 +1000,48 @@ components:
           maxLength: 1000
       required:
       - access
+    Book:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        tripId:
+          type: string
+          format: uuid
+        status:
+          enum:
+          - pending
+          - rendering
+          - ready
+          - failed
+          type: string
+          readOnly: true
+        sizeBytes:
+          type: integer
+          readOnly: true
+        fileUrl:
+          type: string
+          format: uri
+          readOnly: true
+      required:
+      - fileUrl
+      - id
+      - sizeBytes
+      - status
+      - tripId
+    BookRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        tripId:
+          type: string
+          format: uuid
+      required:
+      - id
+      - tripId
     BookingLinkRequest:
       type: object
       properties:
@@ -1309,6 +1420,16 @@ components:
       required:
       - id
       - travellerCount
+    Guide:
+      type: object
+      properties:
+        name:
+          type: string
+        phone:
+          type: string
+      required:
+      - name
+      - phone
     HelpArticle:
       type: object
       properties:
@@ -1348,6 +1469,45 @@ components:
       - language
       - title
       - topic
+    Hotel:
+      type: object
+      properties:
+        name:
+          type: string
+        address:
+          type: string
+        phone:
+          type: string
+        lat:
+          type: number
+          format: double
+        lon:
+          type: number
+          format: double
+      required:
+      - address
+      - lat
+      - lon
+      - name
+      - phone
+    ItineraryDay:
+      type: object
+      properties:
+        dayIndex:
+          type: integer
+        title:
+          type: string
+        description:
+          type: string
+        hotel:
+          allOf:
+          - $ref: '#/components/schemas/Hotel'
+          nullable: true
+      required:
+      - dayIndex
+      - description
+      - hotel
+      - title
     JournalEntry:
       type: object
       description: The fields of a PUT or DELETE with which the server detects and
@@ -2032,6 +2192,18 @@ components:
           items:
             $ref: '#/components/schemas/MeetingPoint'
           readOnly: true
+        itinerary:
+          type: array
+          items:
+            $ref: '#/components/schemas/ItineraryDay'
+        vehicle:
+          allOf:
+          - $ref: '#/components/schemas/Vehicle'
+          nullable: true
+        guide:
+          allOf:
+          - $ref: '#/components/schemas/Guide'
+          nullable: true
       required:
       - bookingNumber
       - canVerifyBooker
@@ -2042,13 +2214,26 @@ components:
       - documents
       - emergencyPhone
       - endDate
+      - guide
       - id
+      - itinerary
       - meetingPoints
       - participants
       - startDate
       - status
       - timezone
       - title
+      - vehicle
+    Vehicle:
+      type: object
+      properties:
+        description:
+          type: string
+        numberPlate:
+          type: string
+      required:
+      - description
+      - numberPlate
     VerificationRequest:
       type: object
       properties:

@@ -10,6 +10,9 @@ UNFOLD = {
     "SITE_FAVICONS": [{"rel": "icon", "href": lambda request: static("core/icon.png")}],
     "STYLES": [lambda request: static("core/admin.css")],
     "SITE_URL": None,
+    "DASHBOARD_CALLBACK": "seatmate.back_office.home.add_work_queues",
+    "LOGIN": {"form": "seatmate.back_office.forms.ThrottledLoginForm"},
+    "SIDEBAR": {"navigation": "seatmate.back_office.navigation.build_navigation"},
     "BORDER_RADIUS": "10px",
     "COLORS": {
         "primary": {

@@ -100,7 +100,11 @@ REQUEST_BODY_LIMITS = {
     "/admin/": 250_000_000,
     "": 256_000,
 }
+DATA_UPLOAD_MAX_NUMBER_FILES = 1000
+# A checklist template of 200 items, or a long tour, exceeds the default of 1,000 form fields.
+DATA_UPLOAD_MAX_NUMBER_FIELDS = 5000
 
+LOGIN_REDIRECT_URL = "admin:index"
 AUTH_USER_MODEL = "accounts.Account"
 PASSWORD_HASHERS = ["seatmate.accounts.hashers.LowMemoryArgon2PasswordHasher"]
 AUTH_PASSWORD_VALIDATORS = [
@@ -127,3 +131,7 @@ CELERY_BROKER_TRANSPORT_OPTIONS = {
     "socket_connect_timeout": 1,
 }
 CELERY_TASK_IGNORE_RESULT = True
+# In kilobytes. Typst keeps its caches after rendering a book.
+CELERY_WORKER_MAX_MEMORY_PER_CHILD = 250_000
+# Keeps the redacting formatter in charge of the worker's log.
+CELERY_WORKER_HIJACK_ROOT_LOGGER = False

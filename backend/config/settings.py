@@ -51,6 +51,17 @@ CSRF_COOKIE_SECURE = True
 LOGGING = {
     "version": 1,
     "disable_existing_loggers": False,
-    "handlers": {"console": {"class": "logging.StreamHandler"}},
+    "formatters": {
+        "redacting": {
+            "class": "seatmate.core.logging.RedactingFormatter",
+            "format": "%(asctime)s %(levelname)s %(name)s %(message)s",
+        }
+    },
+    "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "redacting"}},
+    # These have handlers of their own, which would print exceptions unredacted.
+    "loggers": {
+        name: {"handlers": [], "propagate": True, "level": "WARNING"}
+        for name in ("django", "uvicorn", "uvicorn.error")
+    },
     "root": {"handlers": ["console"], "level": "WARNING"},
 }

@@ -9,7 +9,8 @@ PUBLIC_URL = env.str("PUBLIC_URL", default="http://localhost:8000")
 ALLOWED_HOSTS = ["*"]
 INSTALLED_APPS = [*INSTALLED_APPS, "dev"]
 
-DATABASES = build_database_settings(env.str("DATABASE_URL", default="postgres:///seatmate"))
+DATABASE_URL = env.str("DATABASE_URL", default="postgres:///seatmate")
+DATABASES = build_database_settings(DATABASE_URL)
 MEDIA_ROOT = BASE_DIR / "media" / DATABASES["default"]["NAME"]
 
 CHANNEL_LAYERS = {"default": {"BACKEND": "dev.channel_layer.ThreadSafeInMemoryChannelLayer"}}

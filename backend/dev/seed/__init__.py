@@ -5,6 +5,7 @@ from dev.seed.bookings import seed_bookings
 from dev.seed.checklists import seed_checklists
 from dev.seed.demo import Demo
 from dev.seed.documents import seed_documents
+from dev.seed.itinerary import seed_itinerary
 from dev.seed.journal import seed_journal
 from dev.seed.messages import seed_messages
 from dev.seed.offers import seed_offers
@@ -22,6 +23,7 @@ SEED_STEPS = [
     seed_places,
     seed_messages,
     seed_offers,
+    seed_itinerary,
 ]
 
 

@@ -1,5 +1,7 @@
 import json
 
+from django.contrib.auth.models import Group
+
 from dev.seed.demo import REPOSITORY_DIRECTORY, Demo
 from seatmate.accounts.models import Account
 from seatmate.core.models import Operator
@@ -19,13 +21,14 @@ def seed_accounts(demo: Demo) -> None:
     logins = json.loads((REPOSITORY_DIRECTORY / "dev/accounts.json").read_bytes())
     for role, login in logins.items():
         email = demo.build_unique_email(login["email"])
-        is_administrator = role == "administrator"
         demo.accounts[role] = Account.objects.filter(
             email=email
         ).first() or Account.objects.create_user(
             email,
             login["password"],
             is_email_verified=True,
-            is_staff=is_administrator,
-            is_superuser=is_administrator,
+            is_staff=role in ("administrator", "office", "guide"),
+            is_superuser=role == "administrator",
         )
+    demo.accounts["office"].groups.add(Group.objects.get(name="Office"))
+    demo.accounts["guide"].groups.add(Group.objects.get(name="Tour guide"))

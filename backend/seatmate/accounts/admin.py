@@ -3,6 +3,7 @@ from typing import Any
 from django.contrib import admin
 from django.contrib.auth.admin import GroupAdmin, UserAdmin
 from django.contrib.auth.models import Group
+from django.core.exceptions import PermissionDenied
 from django.db.models import QuerySet
 from django.http import HttpRequest
 from unfold.admin import ModelAdmin
@@ -48,8 +49,20 @@ class AccountAdmin(UserAdmin[Account], ModelAdmin):
         return accounts.filter(is_staff=False, is_superuser=False)
 
     def get_readonly_fields(self, request: HttpRequest, obj: Account | None = None) -> list[str]:
-        restricted_fields = [] if get_account(request).is_superuser else PRIVILEGE_FIELDS
-        return ["created_at", "deletion_requested_at", *restricted_fields]
+        history_fields = ["created_at", "deletion_requested_at"]
+        if get_account(request).is_superuser:
+            return history_fields
+        # Whoever can change a login can read that traveller's journal.
+        return [*history_fields, *PRIVILEGE_FIELDS, *(["email"] if obj else [])]
+
+    def user_change_password(self, request: HttpRequest, id: str, form_url: str = "") -> Any:
+        if not get_account(request).is_superuser:
+            raise PermissionDenied
+        return super().user_change_password(request, id, form_url)
+
+    def has_delete_permission(self, request: HttpRequest, obj: Account | None = None) -> bool:
+        # Only a deletion request also removes the files and anonymises the customer.
+        return False
 
     def save_model(self, request: HttpRequest, obj: Account, form: Any, change: bool) -> None:
         if not change:

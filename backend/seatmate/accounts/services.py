@@ -1,3 +1,4 @@
+from contextlib import AbstractContextManager
 from datetime import timedelta
 
 from django.conf import settings
@@ -28,8 +29,12 @@ RESETS_PER_EMAIL = RateLimit("reset-email", 5, timedelta(hours=1))
 RESETS_PER_ADDRESS = RateLimit("reset-address", 200, timedelta(hours=1))
 
 
+def limit_failed_logins(email: str, client_address: str) -> AbstractContextManager[None]:
+    return limit_failures({LOGINS_PER_EMAIL: email.lower(), LOGINS_PER_ADDRESS: client_address})
+
+
 def check_credentials(*, email: str, password: str, client_address: str) -> Account:
-    with limit_failures({LOGINS_PER_EMAIL: email.lower(), LOGINS_PER_ADDRESS: client_address}):
+    with limit_failed_logins(email, client_address):
         account = ModelBackend().authenticate(None, username=email, password=password)
         if account is None:
             raise AuthenticationFailed("The email or password is wrong.", "invalid_credentials")

@@ -5,6 +5,7 @@ from django.db import models
 from seatmate.accounts.models import Account
 from seatmate.core.models import UuidModel
 from seatmate.sync.models import SyncedRecord
+from seatmate.trips.models import Trip
 
 
 class JournalContent(UuidModel):
@@ -61,3 +62,21 @@ class Photo(UuidModel):
     width = models.PositiveSmallIntegerField()
     height = models.PositiveSmallIntegerField()
     unreferenced_since = models.DateTimeField(null=True)
+
+
+class Book(UuidModel):
+    """A trip's journal as a PDF."""
+
+    class Status(models.TextChoices):
+        PENDING = "pending"
+        RENDERING = "rendering"
+        READY = "ready"
+        FAILED = "failed"
+
+    account = models.ForeignKey(Account, models.CASCADE, related_name="+")
+    trip = models.ForeignKey(Trip, models.PROTECT, related_name="+")
+    language = models.CharField(max_length=2)
+    status = models.CharField(max_length=10, choices=Status.choices, default=Status.PENDING)
+    file = models.FileField(upload_to="books", blank=True)
+    size_bytes = models.PositiveIntegerField(default=0)
+    created_at = models.DateTimeField(auto_now_add=True)

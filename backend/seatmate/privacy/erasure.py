@@ -44,6 +44,8 @@ class Rule(NamedTuple):
 
 # Applied in this order: a model precedes those that its lookup passes through.
 RULES = {
+    "back_office.ImportSnapshot": Rule("customer__account"),
+    "journal.Book": Rule("account"),
     "journal.ConflictCopy": Rule("entry__account"),
     "journal.JournalEntry": Rule("account"),
     "journal.Photo": Rule("account"),

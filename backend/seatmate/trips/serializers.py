@@ -54,6 +54,31 @@ class MeetingPointSerializer(serializers.Serializer[MeetingPoint]):
         return str(self.context["trip_id"])
 
 
+class HotelSerializer(serializers.Serializer[Any]):
+    name = serializers.CharField()
+    address = serializers.CharField()
+    phone = serializers.CharField()
+    lat = serializers.FloatField()
+    lon = serializers.FloatField()
+
+
+class ItineraryDaySerializer(serializers.Serializer[Any]):
+    dayIndex = serializers.IntegerField(source="day_index")
+    title = serializers.CharField()
+    description = serializers.CharField()
+    hotel = HotelSerializer(allow_null=True)
+
+
+class VehicleSerializer(serializers.Serializer[Any]):
+    description = serializers.CharField()
+    numberPlate = serializers.CharField(source="number_plate")
+
+
+class GuideSerializer(serializers.Serializer[Any]):
+    name = serializers.CharField()
+    phone = serializers.CharField()
+
+
 class TripSerializer(serializers.Serializer[Any]):
     """A booking with the fields of its tour."""
 
@@ -75,6 +100,9 @@ class TripSerializer(serializers.Serializer[Any]):
     participants = ParticipantSerializer(source="participant_list", many=True)
     documents = DocumentSerializer(source="visible_documents", many=True)
     meetingPoints = serializers.SerializerMethodField("get_meeting_points")
+    itinerary = ItineraryDaySerializer(source="tour.itinerary", many=True)
+    vehicle = VehicleSerializer(source="tour.vehicle", allow_null=True)
+    guide = GuideSerializer(source="current_guide", allow_null=True)
 
     def can_verify_booker(self, trip: Trip) -> bool:
         return trip.customer.account_id is None and trip.customer.birth_date is not None

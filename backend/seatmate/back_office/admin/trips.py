@@ -4,11 +4,14 @@ from typing import Any
 
 from django import forms
 from django.contrib import admin
+from django.db import transaction
 from django.db.models import QuerySet
 from django.http import HttpRequest
 from unfold.admin import ModelAdmin, TabularInline
 
 from seatmate.back_office.change_messages.announcing import announce_trip_changes
+from seatmate.core.files import delete_rows_and_files
+from seatmate.core.forms import CoordinatesForm
 from seatmate.core.local_time import (
     LocalDateTimeField,
     convert_from_local_time,
@@ -17,7 +20,8 @@ from seatmate.core.local_time import (
 from seatmate.trips.models import Document, Participant, Trip, TripAccess
 
 
-class TripForm(forms.ModelForm[Trip]):
+class TripForm(CoordinatesForm):
+    coordinate_fields = ("departure_lat", "departure_lon")
     departure_time = LocalDateTimeField(help_text="Local time at the departure point.")
 
     def __init__(self, *args: Any, **kwargs: Any) -> None:
@@ -70,7 +74,7 @@ class TripAdmin(ModelAdmin):
         "booking_number",
         ("tour", "customer"),
         ("departure_name", "departure_time"),
-        ("departure_lat", "departure_lon"),
+        "coordinates",
         "is_cancelled",
     ]
 
@@ -82,3 +86,11 @@ class TripAdmin(ModelAdmin):
         trip = self.get_object(request, object_id) if request.method == "POST" else None
         with announce_trip_changes([trip.pk]) if trip else nullcontext():
             return super().change_view(request, object_id, **options)
+
+    def delete_model(self, request: HttpRequest, obj: Trip) -> None:
+        self.delete_queryset(request, Trip.objects.filter(pk=obj.pk))
+
+    @transaction.atomic
+    def delete_queryset(self, request: HttpRequest, queryset: QuerySet[Trip]) -> None:
+        delete_rows_and_files(Document.objects.filter(trip__in=queryset))
+        queryset.delete()

@@ -4,6 +4,7 @@ from datetime import date
 import pytest
 from django.apps import apps
 from django.contrib.admin.models import CHANGE, LogEntry
+from django.core.files.base import ContentFile
 from django.db import connection
 
 from seatmate.accounts.models import Account
@@ -11,7 +12,7 @@ from seatmate.accounts.tests.factories import AccountFactory
 from seatmate.checklists.tests.factories import ChecklistItemFactory
 from seatmate.core.models import Operator
 from seatmate.core.tests.responses import get_error
-from seatmate.journal.models import JournalEntry
+from seatmate.journal.models import Book, JournalEntry
 from seatmate.journal.tests.factories import JournalEntryFactory, create_photo
 from seatmate.messaging.tests.factories import send_message
 from seatmate.offers.tests.factories import OfferFactory
@@ -41,6 +42,7 @@ MODELS_WITHOUT_TRAVELLER_DATA = {
     "privacy.DeletionRequest",
     "sessions.Session",
     "tracking.VehiclePosition",
+    "trips.ItineraryDay",
     "trips.MeetingPoint",
     "trips.Tour",
     "trips.Vehicle",
@@ -80,6 +82,7 @@ def personal_data(account, api_client, admin_user, past_trip):
     ChecklistItemFactory(trip=past_trip, label=MARKER)
     Poi.objects.create(account=account, trip=past_trip, name=MARKER, lat=47.65432, lon=9)
     create_photo(account)
+    Book.objects.create(account=account, trip=past_trip, file=ContentFile(MARKER, "book.pdf"))
     message = send_message(trip=past_trip, title=MARKER)
     for row in (account, past_trip.customer, past_trip, message):
         LogEntry.objects.log_actions(admin_user.pk, [row], CHANGE, change_message=MARKER)

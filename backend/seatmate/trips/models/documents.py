@@ -56,6 +56,10 @@ class Document(UuidModel):
         if previous_name and previous_name != self.file.name:
             delete_file_on_commit(previous_name)
 
+    def delete(self, *args: Any, **kwargs: Any) -> tuple[int, dict[str, int]]:
+        delete_file_on_commit(str(self.file))
+        return super().delete(*args, **kwargs)
+
     @property
     def version(self) -> str:
         """Identifies the file's content: each upload is stored under a new name."""

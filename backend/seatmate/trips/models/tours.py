@@ -134,6 +134,10 @@ class MeetingPoint(UuidModel):
     def __str__(self) -> str:
         return self.name
 
+    def get_inline_title(self) -> str:
+        """The heading of the collapsed row in the admin."""
+        return f"{self.time.astimezone(ZoneInfo(self.effective_timezone)):%a %d %b, %H:%M} · {self}"
+
     @property
     def effective_timezone(self) -> str:
         return self.timezone or self.tour.destination_timezone

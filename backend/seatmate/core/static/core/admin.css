@@ -91,3 +91,13 @@
   max-width: 70ch;
   margin-bottom: 16px;
 }
+
+.file-input::file-selector-button {
+  margin-right: 12px;
+  padding: 12px 20px;
+  border-radius: var(--border-radius);
+  background: var(--color-primary-100);
+  color: var(--color-primary-700);
+  font-weight: 600;
+  cursor: pointer;
+}
