@@ -38,6 +38,7 @@ export default defineConfig({
   use: {
     baseURL,
     actionTimeout: 30_000,
+    navigationTimeout: 45_000,
     viewport: { width: 390, height: 844 },
     // Differs from the demo trips' zones, so that a time shown in the phone's zone fails a test.
     timezoneId: 'Europe/London',

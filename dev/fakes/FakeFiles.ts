@@ -58,6 +58,14 @@ export class FakeFiles implements Files {
     await this.blobs.delete(sourcePath);
   }
 
+  /** In the preview, sharing is a download. */
+  async sharePdf(path: string, title: string): Promise<void> {
+    Object.assign(document.createElement('a'), {
+      href: this.getUri(path),
+      download: `${title}.pdf`,
+    }).click();
+  }
+
   async removePath(path: string): Promise<void> {
     await Promise.all([path, ...this.listPaths(path)].map(key => this.blobs.delete(key)));
   }

@@ -29,6 +29,9 @@ export function buildTrip(overrides: Partial<Trip> = {}): Trip {
     ],
     documents: [],
     meetingPoints: [],
+    itinerary: [],
+    vehicle: null,
+    guide: null,
     ...overrides,
   };
 }

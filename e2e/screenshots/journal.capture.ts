@@ -50,3 +50,20 @@ defineCapture('checklist', async ({ phone, demo, t, captureScreen }) => {
   await phone.pressControl(t('common.delete'));
   await captureScreen('checklist-undo');
 });
+
+defineCapture('programme and book', async ({ phone, demo, t, captureScreen }) => {
+  await phone.signIn(demo.logins.traveller);
+  await phone.pressControl(/Lake Garda/);
+  await phone.pressControl(new RegExp(t('itinerary.title')));
+  await captureScreen('itinerary');
+  await phone.pressControl(t('common.tabs.JournalTab'), 'tab');
+  const stalledRoute = new Promise(resolve => phone.page.route('**/api/v1/books', resolve));
+  await phone.pressControl(t('book.create'));
+  await captureScreen('book-progress');
+  await (await stalledRoute).continue();
+  await phone.page
+    .getByRole('img', { name: /Werner/ })
+    .first()
+    .waitFor();
+  await captureScreen('book');
+});

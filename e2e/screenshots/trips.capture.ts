@@ -3,6 +3,8 @@ import { defineCapture } from './defineCapture';
 defineCapture('trips', async ({ phone, demo, t, captureScreen }) => {
   await phone.signIn(demo.logins.traveller);
   await phone.getText('Lake Garda and Verona').waitFor();
+  await captureScreen('trips-notification-prompt');
+  await phone.pressControl(t('notifications.turnOn'));
   await captureScreen('trips');
   await phone.pressControl(/Lake Garda/);
   await captureScreen('trip-detail');

@@ -5,6 +5,7 @@ import type { components } from './schema';
 export type Trip = components['schemas']['Trip'];
 export type Participant = components['schemas']['Participant'];
 export type TripDocument = components['schemas']['Document'];
+export type Hotel = components['schemas']['Hotel'];
 export type MeetingPoint = components['schemas']['MeetingPoint'];
 export type BookingLink = components['schemas']['BookingLinkRequest'];
 

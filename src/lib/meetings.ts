@@ -3,6 +3,7 @@ import { type Coordinates, getWalkingMinutes } from './coordinates';
 
 export const MAX_WALKING_METERS = 5_000;
 
+const ARRIVAL_RADIUS_METERS = 50;
 const LATE_ARRIVAL_WINDOW_MS = 30 * MINUTE_MS;
 const WALKING_MARGIN_MINUTES = 10;
 
@@ -77,4 +78,19 @@ export function getLeaveByTime(meeting: Meeting, distanceMeters: number): number
     Date.parse(meeting.time) -
     (getWalkingMinutes(distanceMeters) + WALKING_MARGIN_MINUTES) * MINUTE_MS
   );
+}
+
+/** Without a known distance, the traveller is late once the meeting time has come. */
+export function isRunningLate(
+  meeting: Meeting,
+  distanceMeters: number | undefined,
+  now: number,
+): boolean {
+  const remainingMs = Date.parse(meeting.time) - now;
+  if (distanceMeters === undefined) {
+    return remainingMs <= 0;
+  }
+  // Nobody walks farther than MAX_WALKING_METERS, so a longer way does not warn any earlier.
+  const walkingMs = getWalkingMinutes(Math.min(distanceMeters, MAX_WALKING_METERS)) * MINUTE_MS;
+  return distanceMeters > ARRIVAL_RADIUS_METERS && walkingMs > remainingMs;
 }

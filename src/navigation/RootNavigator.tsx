@@ -8,6 +8,7 @@ import { ForgotPasswordScreen } from '../screens/auth/ForgotPasswordScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { DocumentViewerScreen } from '../screens/documents/DocumentViewerScreen';
 import { EmergencyScreen } from '../screens/emergency/EmergencyScreen';
+import { JournalBookScreen } from '../screens/journal/JournalBookScreen';
 import { JournalEntryScreen } from '../screens/journal/JournalEntryScreen';
 import { PhotoViewerScreen } from '../screens/journal/PhotoViewerScreen';
 import { LaunchScreen } from '../screens/launch/LaunchScreen';
@@ -57,6 +58,7 @@ export function RootNavigator() {
             <Stack.Screen name="OfferDetail" component={OfferDetailScreen} />
             <Stack.Screen name="Message" component={MessageScreen} />
             <Stack.Screen name="ProfileEditor" component={ProfileEditorScreen} />
+            <Stack.Screen name="JournalBook" component={JournalBookScreen} />
           </>
         ) : (
           <>

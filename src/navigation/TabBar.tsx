@@ -1,4 +1,3 @@
-import { useIsNarrow } from '../hooks/useIsNarrow';
 import {
   BottomTabBarHeightCallbackContext,
   type BottomTabBarProps,
@@ -10,6 +9,7 @@ import { View } from 'react-native';
 import { Icon, type IconName } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
+import { useIsNarrow } from '../hooks/useIsNarrow';
 import { createThemedStyles } from '../theme/theme';
 import { radii, sizes, spacing } from '../theme/tokens';
 import type { TabParams } from './types';

@@ -13,6 +13,7 @@ export type TripsStackParams = {
   Checklist: TripParams;
   TripJournal: TripParams;
   Messages: undefined;
+  Itinerary: TripParams;
 };
 
 export type JournalStackParams = {
@@ -61,6 +62,7 @@ export type RootStackParams = {
   OfferDetail: { offerId: string };
   Message: { messageId: string };
   ProfileEditor: undefined;
+  JournalBook: TripParams;
 };
 
 type AllRouteParams = RootStackParams &

@@ -20,6 +20,8 @@ export interface Files {
   listFileNames(directory: string): Promise<string[]>;
   /** Replaces an existing file at `destinationPath`. */
   moveFile(sourcePath: string, destinationPath: string): Promise<void>;
+  /** Passes a copy named after `title` to an app of the traveller's choice. */
+  sharePdf(path: string, title: string): Promise<void>;
   /** Removes a file or a directory tree, if it exists. */
   removePath(path: string): Promise<void>;
 }

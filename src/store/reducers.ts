@@ -1,5 +1,6 @@
 import { combineReducers, type UnknownAction } from '@reduxjs/toolkit';
 
+import { bookReducer } from './book/slice';
 import { busPositionsReducer } from './bus/slice';
 import { checklistCollection } from './checklist/collection';
 import { documentsReducer } from './documents/slice';
@@ -64,6 +65,7 @@ export const accountReducers = {
 
 /** Not stored; reset at sign-in and sign-out. */
 const transientAccountReducers = {
+  book: bookReducer,
   documents: documentsReducer,
   emergency: emergencyReducer,
   live: liveReducer,

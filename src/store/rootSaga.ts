@@ -1,5 +1,6 @@
 import { call, cancel, delay, fork, type SagaGenerator, select, take } from 'typed-redux-saga';
 
+import { watchBookRequests } from './book/saga';
 import { getStoreContext } from './context';
 import { watchDocuments } from './documents/saga';
 import { emergencyResource, watchEmergencyReports } from './emergency/saga';
@@ -41,6 +42,7 @@ const ACCOUNT_SAGAS = [
   watchLiveConnection,
   watchEmergencyReports,
   watchPushMessages,
+  watchBookRequests,
 ];
 
 /** Keeps an unexpected error in one feature from ending the sagas of all others. */

@@ -1,4 +1,5 @@
 import auth from './auth.json';
+import book from './book.json';
 import bus from './bus.json';
 import checklist from './checklist.json';
 import common from './common.json';
@@ -7,6 +8,7 @@ import documents from './documents.json';
 import emergency from './emergency.json';
 import errors from './errors.json';
 import help from './help.json';
+import itinerary from './itinerary.json';
 import journal from './journal.json';
 import linking from './linking.json';
 import messages from './messages.json';
@@ -20,6 +22,7 @@ import trips from './trips.json';
 
 export const de = {
   auth,
+  book,
   bus,
   checklist,
   common,
@@ -28,6 +31,7 @@ export const de = {
   emergency,
   errors,
   help,
+  itinerary,
   journal,
   linking,
   messages,

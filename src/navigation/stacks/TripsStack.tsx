@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { ChecklistScreen } from '../../screens/checklist/ChecklistScreen';
 import { DocumentsScreen } from '../../screens/documents/DocumentsScreen';
+import { ItineraryScreen } from '../../screens/itinerary/ItineraryScreen';
 import { TripJournalScreen } from '../../screens/journal/TripJournalScreen';
 import { MessagesScreen } from '../../screens/messages/MessagesScreen';
 import { TripDetailScreen } from '../../screens/tripDetail/TripDetailScreen';
@@ -19,6 +20,7 @@ export function TripsStack() {
       <Stack.Screen name="Checklist" component={ChecklistScreen} />
       <Stack.Screen name="TripJournal" component={TripJournalScreen} />
       <Stack.Screen name="Messages" component={MessagesScreen} />
+      <Stack.Screen name="Itinerary" component={ItineraryScreen} />
     </Stack.Navigator>
   );
 }

@@ -26,13 +26,15 @@ interface BusMapProps {
 }
 
 /** Distant points are left out, because fitting them would make the streets unreadable. */
-function selectFitPoints({ trip, target, location, bus, pois }: BusScene): Coordinates[] {
-  const center = target ?? bus.coordinates ?? pois[0] ?? location.position ?? trip.departurePoint;
+function selectFitPoints({ trip, target, location, bus, pois, hotel }: BusScene): Coordinates[] {
+  const center =
+    target ?? hotel ?? bus.coordinates ?? pois[0] ?? location.position ?? trip.departurePoint;
   const keepIfWithin = (point: Coordinates | undefined, maxMeters: number) =>
     point && getDistanceMeters(center, point) <= maxMeters ? [point] : [];
   return [
     center,
     ...keepIfWithin(location.position, MAX_WALKING_METERS),
+    ...keepIfWithin(hotel, MAX_WALKING_METERS),
     ...keepIfWithin(bus.coordinates, MAX_FITTED_BUS_METERS),
   ];
 }
@@ -65,7 +67,7 @@ function buildBusMarker(t: TFunction, bus: VisibleBus): MapMarker {
 }
 
 export function BusMap({ scene, MapView, insets }: BusMapProps) {
-  const { trip, target, location, bus, pois } = scene;
+  const { trip, target, location, bus, pois, hotel } = scene;
   const { t } = useTranslation();
   const { isDark } = useTheme();
   const navigation = useNavigation();
@@ -79,6 +81,11 @@ export function BusMap({ scene, MapView, insets }: BusMapProps) {
       view: <MapPin icon="star" size="small" background="poi" foreground="onImage" />,
       onPress: () => navigation.navigate('PoiEditor', { tripId: trip.id, poiId: poi.id }),
     })),
+    hotel && {
+      key: 'hotel',
+      coordinates: hotel,
+      view: <MapPin icon="bed" size="small" background="userLocation" foreground="onImage" />,
+    },
     bus.coordinates && buildBusMarker(t, bus),
     target && buildMeetingMarker(t, target),
     location.position && { key: 'user', coordinates: location.position, view: <UserLocationDot /> },

@@ -18,6 +18,7 @@ import { MeetingPanel } from './MeetingPanel';
 import { PoiListHeader } from './PoiListHeader';
 import { PoiRow } from './PoiRow';
 import { SheetBackground, SheetHandle } from './SheetFrame';
+import { TonightsHotel } from './TonightsHotel';
 import { useBusScene } from './useBusScene';
 
 const COLLAPSED_CONTENT_HEIGHT = 330;
@@ -51,6 +52,7 @@ export function BusView({ trip, sheetRequest, onChooseTrip }: BusViewProps) {
     data: scene.pois,
     renderItem: ({ item }: { item: Poi }) => <PoiRow poi={item} origin={scene.location.position} />,
     contentContainerStyle: { paddingBottom: bottomInset + spacing.lg },
+    ListFooterComponent: scene.hotel && <TonightsHotel hotel={scene.hotel} />,
     ListHeaderComponent: (
       <>
         <MeetingPanel scene={scene} />

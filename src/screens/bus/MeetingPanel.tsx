@@ -10,6 +10,7 @@ import { hasMeetingPassed } from '../../lib/meetings';
 import { isCurrentTrip } from '../../lib/tripStatus';
 import { spacing } from '../../theme/tokens';
 import { formatBusAge } from './formatBusAge';
+import { LateCallButton } from './LateCallButton';
 import { LocationPrompt } from './LocationPrompt';
 import { MeetingSummary } from './MeetingSummary';
 import type { BusScene } from './useBusScene';
@@ -39,6 +40,7 @@ export function MeetingPanel({ scene }: { scene: BusScene }) {
           {location.position && (
             <WalkingDetails origin={location.position} meeting={target} now={now} />
           )}
+          <LateCallButton scene={scene} />
           <LocationPrompt state={location} />
           <Button
             icon="navigation-variant"

@@ -1,11 +1,12 @@
 import { useState } from 'react';
 
 import type { Poi } from '../../api/pois';
-import type { Trip } from '../../api/trips';
+import type { Hotel, Trip } from '../../api/trips';
 import { useLocation } from '../../hooks/useLocation';
 import { useNow } from '../../hooks/useNow';
 import { useAppSelector } from '../../hooks/useStore';
 import type { BusStatus } from '../../lib/busStatus';
+import { findTonightsHotel } from '../../lib/itinerary';
 import { findNextMeeting, findRecentMeeting, type Meeting } from '../../lib/meetings';
 import type { LocationState } from '../../services/location';
 import { selectTripPois } from '../../store/pois/collection';
@@ -20,6 +21,7 @@ export interface BusScene {
   location: LocationState;
   bus: BusStatus;
   pois: Poi[];
+  hotel: Hotel | undefined;
   target: Meeting | undefined;
   /** The other of the next meeting and one that has just passed. */
   alternativeTarget: Meeting | undefined;
@@ -39,6 +41,7 @@ export function useBusScene(trip: Trip): BusScene {
     location: useLocation(),
     bus: useBusStatus(trip, now),
     pois: useAppSelector(state => selectTripPois(state, trip.id)),
+    hotel: findTonightsHotel(trip, now),
     target,
     alternativeTarget: meetings.find(meeting => meeting !== target),
     selectTarget,

@@ -10,7 +10,6 @@ import { MissingContentScreen } from '../../components/MissingContentScreen';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
-import { useServices } from '../../hooks/useServices';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/types';
 import {
@@ -22,11 +21,11 @@ import {
 } from '../../store/documents/selectors';
 import { documentRequested, renderingFailed } from '../../store/documents/slice';
 import { spacing } from '../../theme/tokens';
+import { PdfViewer } from './PdfViewer';
 
 function DocumentContent({ document }: { document: TripDocument }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { files, PdfView } = useServices();
   const directory = useAppSelector(selectDocumentsDirectory);
   const fileName = useAppSelector(state => selectSavedFileName(state, document));
   const download = useAppSelector(state => selectDownload(state, document.id));
@@ -43,8 +42,9 @@ function DocumentContent({ document }: { document: TripDocument }) {
             <Banner tone="warning" icon="file-clock-outline" title={t('documents.outdated')} />
           </View>
         )}
-        <PdfView
-          uri={files.getUri(`${directory}/${fileName}`)}
+        <PdfViewer
+          path={`${directory}/${fileName}`}
+          title={document.title}
           onError={() => dispatch(renderingFailed(document.id))}
         />
       </>

@@ -28,9 +28,7 @@ export function EmergencyScreen({ route }: ScreenProps<'Emergency'>) {
         {trip && (
           <CallButton
             label={
-              operator
-                ? t('emergency.callNamedOperator', { name: operator.name })
-                : t('emergency.callOperator')
+              operator ? t('common.callName', { name: operator.name }) : t('emergency.callOperator')
             }
             phoneNumber={trip.emergencyPhone}
             onPress={() => dialNumber(trip.emergencyPhone)}

@@ -11,6 +11,7 @@ import { Touchable } from '../../components/Touchable';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useAppSelector } from '../../hooks/useStore';
 import { formatDate } from '../../lib/formatting';
+import { findItineraryDay } from '../../lib/itinerary';
 import { getDayDate } from '../../lib/journal';
 import { hasContent, selectJournalEntry } from '../../store/journal/selectors';
 import { type Tone, tones } from '../../theme/colors';
@@ -49,6 +50,7 @@ export function JournalDayCard({ trip, dayIndex, isToday, isWritable }: JournalD
   const day = { tripId: trip.id, dayIndex };
   const entry = useAppSelector(state => selectJournalEntry(state, day));
   const title = `${t('journal.day', { dayIndex })} · ${formatDate(getDayDate(trip, dayIndex), 'weekdayDayMonth', language)}`;
+  const itineraryTitle = findItineraryDay(trip, dayIndex)?.title;
   const openEntry = () => navigation.navigate('JournalEntry', day);
 
   if (entry && (hasContent(entry) || entry.conflictCopies.length > 0)) {
@@ -83,7 +85,7 @@ export function JournalDayCard({ trip, dayIndex, isToday, isWritable }: JournalD
       <Card style={styles.today}>
         <ListItem
           title={title}
-          subtitle={t('journal.todayPrompt')}
+          subtitle={itineraryTitle ?? t('journal.todayPrompt')}
           leading={<DayNumber dayIndex={dayIndex} tone="primary" />}
           trailing={<Badge tone="primary" icon="pencil-outline" label={t('journal.write')} />}
           onPress={openEntry}
@@ -95,6 +97,7 @@ export function JournalDayCard({ trip, dayIndex, isToday, isWritable }: JournalD
     <Card>
       <ListItem
         title={title}
+        subtitle={itineraryTitle}
         leading={<DayNumber dayIndex={dayIndex} tone="neutral" />}
         icon={isWritable ? 'plus' : 'lock-outline'}
         onPress={isWritable ? openEntry : undefined}

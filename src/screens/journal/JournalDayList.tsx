@@ -21,6 +21,7 @@ import { selectTripEntries, selectWrittenDayCount } from '../../store/journal/se
 import { selectIsDeletionRequested } from '../../store/profile/resource';
 import { selectHasFetchedList } from '../../store/sync/listVersions';
 import { spacing } from '../../theme/tokens';
+import { BookCard } from './BookCard';
 import { JournalDayCard } from './JournalDayCard';
 
 interface JournalDayListProps {
@@ -68,6 +69,7 @@ export function JournalDayList({ trip, tripRow, exit }: JournalDayListProps) {
         )}
         contentContainerStyle={contentStyle}
         refreshControl={refreshControl}
+        ListFooterComponent={written > 0 ? <BookCard tripId={trip.id} /> : null}
         ListHeaderComponent={
           <View style={styles.header}>
             <Card>{tripRow}</Card>

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { CoverScreen } from '../../components/CoverScreen';
+import { Divider } from '../../components/Divider';
 import { MissingContentScreen } from '../../components/MissingContentScreen';
 import { useContentStyle } from '../../hooks/useContentStyle';
 import { useNow } from '../../hooks/useNow';
@@ -16,9 +17,11 @@ import { spacing } from '../../theme/tokens';
 import { NextMeetingRow } from '../bus/NextMeetingRow';
 import { ChecklistTile } from '../checklist/ChecklistTile';
 import { DocumentsTile } from '../documents/DocumentsTile';
+import { ItineraryRow } from '../itinerary/ItineraryRow';
 import { JournalTile } from '../journal/JournalTile';
 import { MessageCard } from '../messages/MessageCard';
 import { PoisTile } from '../pois/PoisTile';
+import { CrewSection } from './CrewSection';
 import { DepartureSection } from './DepartureSection';
 import { ParticipantSection } from './ParticipantSection';
 import { TripCover } from './TripCover';
@@ -33,6 +36,7 @@ export function TripDetailScreen({ route }: ScreenProps<'TripDetail'>) {
   if (!trip) {
     return <MissingContentScreen />;
   }
+  const isCurrent = isCurrentTrip(trip, now);
   return (
     <CoverScreen
       key={route.params.messageId}
@@ -43,9 +47,15 @@ export function TripDetailScreen({ route }: ScreenProps<'TripDetail'>) {
       <View style={contentStyle}>
         <View style={styles.cards}>
           {openedMessage && <MessageCard message={openedMessage} />}
-          {isCurrentTrip(trip, now) && (
+          {trip.status !== 'cancelled' && (
             <Card>
-              <NextMeetingRow trip={trip} />
+              {isCurrent && (
+                <>
+                  <NextMeetingRow trip={trip} />
+                  <Divider />
+                </>
+              )}
+              <ItineraryRow trip={trip} now={now} />
             </Card>
           )}
           <View style={styles.tiles}>
@@ -57,6 +67,7 @@ export function TripDetailScreen({ route }: ScreenProps<'TripDetail'>) {
         </View>
         <DepartureSection trip={trip} />
         <ParticipantSection participants={trip.participants} />
+        {isCurrent && <CrewSection vehicle={trip.vehicle} guide={trip.guide} />}
       </View>
     </CoverScreen>
   );

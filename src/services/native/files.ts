@@ -1,4 +1,4 @@
-import { Platform } from 'react-native';
+import { Platform, Share } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 
 import type { Files } from '../files';
@@ -65,6 +65,20 @@ export const nativeFiles: Files = {
     // On iOS, mv does not overwrite.
     await nativeFiles.removePath(destinationPath);
     await fs.mv(resolvePath(sourcePath), resolvePath(destinationPath));
+  },
+
+  async sharePdf(path, title) {
+    // The copy is beside the original's directory, so that sign-out removes it too.
+    const sharedDirectory = path.replace(/[^/]+\/[^/]+$/, 'shared');
+    const copyPath = `${sharedDirectory}/${title.replace(/[^\p{L}\p{N}]+/gu, '-')}.pdf`;
+    await nativeFiles.removePath(sharedDirectory);
+    await createParentDirectory(copyPath);
+    await fs.cp(resolvePath(path), resolvePath(copyPath));
+    if (Platform.OS === 'ios') {
+      await Share.share({ url: encodeURI(nativeFiles.getUri(copyPath)) });
+    } else {
+      await BlobUtil.android.actionViewIntent(resolvePath(copyPath), 'application/pdf', title);
+    }
   },
 
   async removePath(path) {

@@ -7,12 +7,13 @@ import type { RootState } from '../reducers';
 import { refreshRequested } from '../refresh/slice';
 import { selectIsSignedIn } from '../session/selectors';
 import { syncRequested } from '../sync/actions';
+import { selectAreQueuesIdle } from '../sync/selectors';
 
-function isIdle({ notificationTasks, queueStatus, refresh }: RootState): boolean {
+function isIdle(state: RootState): boolean {
   return (
-    notificationTasks.runningCount === 0 &&
-    Object.values(queueStatus).every(status => status === 'idle') &&
-    TIME_CRITICAL_RESOURCE_NAMES.every(name => refresh[name] !== 'loading')
+    state.notificationTasks.runningCount === 0 &&
+    selectAreQueuesIdle(state) &&
+    TIME_CRITICAL_RESOURCE_NAMES.every(name => state.refresh[name] !== 'loading')
   );
 }
 

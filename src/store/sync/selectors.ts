@@ -39,3 +39,6 @@ export const selectQueuedOperations = (state: RootState, queueName: QueueName): 
 
 export const selectUnsentCount = (state: RootState): number =>
   selectUnsentOperations(state).filter(({ collection }) => !collection.isInternal).length;
+
+export const selectAreQueuesIdle = (state: RootState): boolean =>
+  Object.values(state.queueStatus).every(status => status === 'idle');
