@@ -1,9 +1,12 @@
-import { Platform, Share } from 'react-native';
+import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
+import Share from 'react-native-share';
 
 import type { Files } from '../files';
 
 const PROGRESS_INTERVAL_MS = 200;
+// File names are limited to 255 bytes, and a UTF-16 code unit needs up to 3.
+const MAX_BASE_NAME_LENGTH = 80;
 
 const { fs } = BlobUtil;
 
@@ -53,7 +56,8 @@ export const nativeFiles: Files = {
     await fs.slice(resolvePath(path), prefixPath, 0, byteCount);
     const bytes: number[] = await fs.readFile(prefixPath, 'ascii');
     await fs.unlink(prefixPath);
-    return String.fromCharCode(...bytes);
+    // Both platforms return signed bytes, so 0xff arrives as -1.
+    return String.fromCharCode(...Uint8Array.from(bytes));
   },
 
   async listFileNames(directory) {
@@ -70,15 +74,18 @@ export const nativeFiles: Files = {
   async sharePdf(path, title) {
     // The copy is beside the original's directory, so that sign-out removes it too.
     const sharedDirectory = path.replace(/[^/]+\/[^/]+$/, 'shared');
-    const copyPath = `${sharedDirectory}/${title.replace(/[^\p{L}\p{N}]+/gu, '-')}.pdf`;
+    const baseName = title.slice(0, MAX_BASE_NAME_LENGTH).replace(/[^\p{L}\p{N}]+/gu, '-');
+    const copyPath = `${sharedDirectory}/${baseName}.pdf`;
     await nativeFiles.removePath(sharedDirectory);
     await createParentDirectory(copyPath);
     await fs.cp(resolvePath(path), resolvePath(copyPath));
-    if (Platform.OS === 'ios') {
-      await Share.share({ url: encodeURI(nativeFiles.getUri(copyPath)) });
-    } else {
-      await BlobUtil.android.actionViewIntent(resolvePath(copyPath), 'application/pdf', title);
-    }
+    await Share.open({
+      url: encodeURI(nativeFiles.getUri(copyPath)),
+      type: 'application/pdf',
+      title,
+      subject: title,
+      failOnCancel: false,
+    });
   },
 
   async removePath(path) {
