@@ -15,6 +15,7 @@ export const nativePhotos: Photos = {
     const { assets = [], errorCode } = await launchPicker({
       mediaType: 'photo',
       selectionLimit: maxCount,
+      presentationStyle: source === 'camera' ? 'fullScreen' : 'pageSheet',
     });
     if (errorCode) {
       throw new Error(`The ${source} picker failed with code ${errorCode}.`);
