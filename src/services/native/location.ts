@@ -10,11 +10,13 @@ import type { Storage } from '../storage';
 // Neither platform's API tells "not asked" from "denied" without showing the prompt.
 const HAS_ASKED_KEY = 'v1/location/hasAsked';
 const PERMISSION_DENIED_CODE = 1;
+const POSITION_TIMEOUT_MS = 20_000;
 const WATCH_OPTIONS = {
   enableHighAccuracy: true,
-  distanceFilter: 5,
+  // Any filter would leave a stationary phone without the update that ends an error state.
+  distanceFilter: 0,
   interval: 3_000,
-  timeout: 20_000,
+  timeout: POSITION_TIMEOUT_MS,
   maximumAge: 30_000,
 };
 const ANDROID_PERMISSIONS = [
@@ -27,6 +29,7 @@ class NativeLocation implements Location {
   private readonly listeners = new Set<(state: LocationState) => void>();
   private state: LocationState = { status: 'locating' };
   private watchId: number | undefined;
+  private timeoutId: ReturnType<typeof setTimeout> | undefined;
 
   constructor(private readonly storage: Storage) {}
 
@@ -34,7 +37,7 @@ class NativeLocation implements Location {
     this.listeners.add(listener);
     if (this.listeners.size === 1) {
       this.state = { status: 'locating' };
-      this.restartWatch();
+      this.updateWatch();
     }
     listener(this.state);
     return () => {
@@ -53,16 +56,23 @@ class NativeLocation implements Location {
       canPrompt = results[ANDROID_PERMISSIONS[0]] !== 'never_ask_again';
     }
     // On iOS, starting the watch shows the prompt.
-    await this.restartWatch(true);
+    await this.updateWatch(true);
     return canPrompt;
   }
 
-  private async restartWatch(hasJustAsked = false): Promise<void> {
-    const hasAsked =
-      hasJustAsked || Boolean((await this.storage.getMany([HAS_ASKED_KEY]))[HAS_ASKED_KEY]);
+  private async readHasAsked(): Promise<boolean> {
+    const values = await this.storage.getMany([HAS_ASKED_KEY]).catch(() => undefined);
+    return Boolean(values?.[HAS_ASKED_KEY]);
+  }
+
+  private async updateWatch(hasJustAsked = false): Promise<void> {
+    const hasAsked = hasJustAsked || (await this.readHasAsked());
     const mayWatch =
       Platform.OS === 'android' ? await PermissionsAndroid.check(ANDROID_PERMISSIONS[0]) : hasAsked;
-    this.stopWatch();
+    // A running watch is kept: Android starts it asynchronously, and leaks it if cleared too early.
+    if (this.watchId !== undefined) {
+      return;
+    }
     if (!mayWatch) {
       this.setState({ status: hasAsked ? 'denied' : 'notAsked' });
     } else if (this.listeners.size > 0) {
@@ -71,15 +81,30 @@ class NativeLocation implements Location {
   }
 
   private startWatch(): void {
-    this.setState({ status: 'locating' });
     if (Platform.OS === 'ios') {
       // Only this call reports an earlier denial. It stops a running watch, so it comes first.
       Geolocation.getCurrentPosition(this.handlePosition, this.handleError, WATCH_OPTIONS);
     }
     this.watchId = Geolocation.watchPosition(this.handlePosition, this.handleError, WATCH_OPTIONS);
+    this.startTimeout();
+    this.setState({ status: 'locating' });
+  }
+
+  /** The library's watch ignores the `timeout` option on both platforms. */
+  private startTimeout(): void {
+    this.timeoutId ??= setTimeout(
+      () => this.setState({ status: 'unavailable' }),
+      POSITION_TIMEOUT_MS,
+    );
+  }
+
+  private cancelTimeout(): void {
+    clearTimeout(this.timeoutId);
+    this.timeoutId = undefined;
   }
 
   private stopWatch(): void {
+    this.cancelTimeout();
     if (this.watchId !== undefined) {
       Geolocation.clearWatch(this.watchId);
       this.watchId = undefined;
@@ -93,11 +118,18 @@ class NativeLocation implements Location {
       accuracyMeters: Math.max(0, Math.round(coords.accuracy)),
       timestamp,
     };
+    this.cancelTimeout();
     this.setState({ status: 'located', position });
   };
 
   private handleError = ({ code }: GeolocationError): void => {
-    this.setState({ status: code === PERMISSION_DENIED_CODE ? 'denied' : 'unavailable' });
+    if (code === PERMISSION_DENIED_CODE) {
+      this.cancelTimeout();
+      this.setState({ status: 'denied' });
+    } else if (this.watchId !== undefined) {
+      // Both platforms report transient errors, also before the first position, and keep watching.
+      this.startTimeout();
+    }
   };
 
   private setState(state: LocationState): void {
