@@ -1,6 +1,7 @@
 import notifee, {
   AlarmType,
   AndroidImportance,
+  AndroidNotificationSetting,
   AndroidStyle,
   AuthorizationStatus,
   type Event,
@@ -18,16 +19,16 @@ import type {
   Notifications,
   NotificationTarget,
   NotificationText,
+  ScheduledNotification,
 } from '../notifications';
 import { nativeLifecycle } from './system';
 
+const MIN_TRIGGER_DELAY_MS = 5_000;
 const ANDROID_DEFAULTS = {
   smallIcon: 'ic_notification',
   color: lightColors.primary,
   pressAction: { id: 'default' },
 };
-
-let resolveServiceTask: (() => void) | undefined;
 
 function isAuthorized({ authorizationStatus }: NotificationSettings): boolean {
   return authorizationStatus >= AuthorizationStatus.AUTHORIZED;
@@ -51,7 +52,8 @@ async function buildNotification(
     android: {
       ...ANDROID_DEFAULTS,
       channelId,
-      style: { type: AndroidStyle.BIGTEXT, text: escapeText(body) },
+      // Notifee throws on a BIGTEXT style with an empty text.
+      style: body ? { type: AndroidStyle.BIGTEXT, text: escapeText(body) } : undefined,
     },
     ios: { sound: 'default' },
   };
@@ -64,20 +66,42 @@ function escapeText(text: string): string {
     : text;
 }
 
-async function startService({ title, body, channelName }: NotificationText): Promise<boolean> {
-  // Android refuses a start from the background, unless the app is exempt from battery optimisation.
-  if (!nativeLifecycle.isForeground() && (await notifee.isBatteryOptimizationEnabled())) {
-    return false;
+/** The app does not request SCHEDULE_EXACT_ALARM, but some phones allow exact alarms without it. */
+async function chooseAlarmType(): Promise<AlarmType> {
+  const { android } = await notifee.getNotificationSettings();
+  return android.alarm === AndroidNotificationSetting.ENABLED
+    ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
+    : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
+}
+
+async function replaceScheduledNotifications(reminders: ScheduledNotification[]): Promise<void> {
+  // Only obsolete ids are cancelled: Android deletes asynchronously, which could remove new triggers.
+  const currentIds = new Set(reminders.map(({ target }) => target.notificationId));
+  const scheduledIds = await notifee.getTriggerNotificationIds();
+  await notifee.cancelTriggerNotifications(scheduledIds.filter(id => !currentIds.has(id)));
+
+  const alarmManager = { type: await chooseAlarmType() };
+  for (const { timestamp, ...reminder } of reminders) {
+    const notification = await buildNotification('reminders', reminder);
+    await notifee.createTriggerNotification(notification, {
+      type: TriggerType.TIMESTAMP,
+      // Notifee throws on a timestamp that has passed since the caller computed it.
+      timestamp: Math.max(timestamp, Date.now() + MIN_TRIGGER_DELAY_MS),
+      alarmManager,
+    });
   }
+}
+
+async function displayServiceNotification(text: NotificationText): Promise<void> {
   const channelId = await notifee.createChannel({
     id: 'service',
-    name: channelName,
+    name: text.channelName,
     importance: AndroidImportance.LOW,
   });
   await notifee.displayNotification({
     id: 'service',
-    title,
-    body,
+    title: escapeText(text.title),
+    body: escapeText(text.body),
     android: {
       ...ANDROID_DEFAULTS,
       channelId,
@@ -86,16 +110,53 @@ async function startService({ title, body, channelName }: NotificationText): Pro
       ongoing: true,
     },
   });
-  return true;
 }
 
-async function stopService(): Promise<void> {
-  // Stopping a stopped service starts it briefly, which can crash the app.
-  if (resolveServiceTask) {
-    resolveServiceTask();
-    resolveServiceTask = undefined;
-    await notifee.stopForegroundService();
+/** Android keeps the service running until the promise of the registered task resolves. */
+function registerForegroundService(): Notifications['setForegroundService'] {
+  let isRequested = false;
+  let resolveTask: (() => void) | undefined;
+
+  async function startService(text: NotificationText): Promise<void> {
+    // Android refuses a background start, unless the app is exempt from battery optimisation.
+    if (nativeLifecycle.isForeground() || !(await notifee.isBatteryOptimizationEnabled())) {
+      isRequested = true;
+      // Rejects if the app has left the foreground in the meantime. The next call retries.
+      await displayServiceNotification(text).catch(() => {
+        isRequested = false;
+      });
+    }
   }
+
+  async function stopService(): Promise<void> {
+    isRequested = false;
+    // Stopping a stopped service starts it briefly, which can crash the app.
+    if (resolveTask) {
+      resolveTask();
+      resolveTask = undefined;
+      await notifee.stopForegroundService();
+    }
+  }
+
+  notifee.registerForegroundService(
+    () =>
+      new Promise(resolve => {
+        resolveTask = resolve;
+        // The task starts after displayNotification has resolved, so a stop request can precede it.
+        if (!isRequested) {
+          stopService();
+        }
+      }),
+  );
+
+  return async text => {
+    if (!text) {
+      await stopService();
+    } else if (Platform.OS === 'android' && !resolveTask) {
+      await startService(text);
+    }
+    return isRequested;
+  };
 }
 
 /** Must run when the bundle loads, because it registers handlers that work without a UI. */
@@ -119,41 +180,16 @@ export function createNativeNotifications(): Notifications {
   notifee.onBackgroundEvent(handleEvent);
   notifee.getInitialNotification().then(initial => reportTap(initial?.notification));
 
-  notifee.registerForegroundService(
-    () =>
-      new Promise(resolve => {
-        resolveServiceTask = resolve;
-      }),
-  );
-
   return {
     hasPermission: () => notifee.getNotificationSettings().then(isAuthorized),
     requestPermission: () => notifee.requestPermission().then(isAuthorized),
     removeDisplayedNotifications: () => notifee.cancelDisplayedNotifications(),
+    replaceScheduledNotifications,
+    setForegroundService: registerForegroundService(),
     subscribeToTaps: taps.subscribe,
 
     async displayNotification(notification) {
       await notifee.displayNotification(await buildNotification('messages', notification));
-    },
-
-    async replaceScheduledNotifications(notifications) {
-      await notifee.cancelTriggerNotifications();
-      for (const { timestamp, ...notification } of notifications) {
-        // An inexact alarm needs no permission.
-        const alarmManager = { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE };
-        await notifee.createTriggerNotification(
-          await buildNotification('reminders', notification),
-          { type: TriggerType.TIMESTAMP, timestamp, alarmManager },
-        );
-      }
-    },
-
-    async setForegroundService(text) {
-      if (Platform.OS === 'android' && text) {
-        return Boolean(resolveServiceTask) || startService(text);
-      }
-      await stopService();
-      return false;
     },
   };
 }
