@@ -1,8 +1,17 @@
 import NetInfo from '@react-native-community/netinfo';
-import axios from 'axios';
+import axios, { type AxiosAdapter } from 'axios';
 
 import type { Network } from '../network';
 import { nativeLifecycle } from './system';
+
+// fetch settles through a timer, and Android pauses timers in the background.
+const xhrAdapter = axios.getAdapter('xhr');
+
+/** The system's HTTP cache would serve stale responses and keep personal data after sign-out. */
+const sendUncachedRequest: AxiosAdapter = config => {
+  config.headers.set('Cache-Control', 'no-cache, no-store');
+  return xhrAdapter(config);
+};
 
 export function createNativeNetwork(apiUrl: string): Network {
   // configure discards existing listeners, so it must precede every subscription.
@@ -17,8 +26,7 @@ export function createNativeNetwork(apiUrl: string): Network {
 
   return {
     apiUrl,
-    // fetch settles through a timer, and Android pauses timers in the background.
-    httpAdapter: axios.getAdapter('xhr'),
+    httpAdapter: sendUncachedRequest,
     openSocket: url => new WebSocket(url),
     subscribe: listener =>
       NetInfo.addEventListener(({ isInternetReachable }) => {
