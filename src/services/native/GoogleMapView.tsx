@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import MapView, { type LatLng, Marker, PROVIDER_GOOGLE } from 'react-native-maps';
+import MapView, { type EdgePadding, type LatLng, Marker, PROVIDER_GOOGLE } from 'react-native-maps';
 
 import { type Coordinates, getBounds } from '../../lib/coordinates';
 import { type MapMarker, type MapViewProps, MIN_SPAN_DEGREES } from '../mapView';
@@ -8,10 +8,18 @@ import { type MapMarker, type MapViewProps, MIN_SPAN_DEGREES } from '../mapView'
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 // Leaves room for a pin and its label.
 const EDGE_PADDING = { top: 30, right: 90, bottom: 56, left: 90 };
+const MAX_PADDING_RATIO = 0.6;
 const MARKER_RENDER_DURATION_MS = 600;
 
 function toLatLng({ lat, lon }: Coordinates): LatLng {
   return { latitude: lat, longitude: lon };
+}
+
+/** Google Maps on Android throws if the padding leaves no area for the fitted bounds. */
+function getEdgePadding(visibleHeight: number): EdgePadding {
+  const { top, bottom } = EDGE_PADDING;
+  const scale = Math.min(1, (visibleHeight * MAX_PADDING_RATIO) / (top + bottom));
+  return { ...EDGE_PADDING, top: Math.floor(top * scale), bottom: Math.floor(bottom * scale) };
 }
 
 function ViewMarker({ marker, zIndex }: { marker: MapMarker; zIndex: number }) {
@@ -27,6 +35,8 @@ function ViewMarker({ marker, zIndex }: { marker: MapMarker; zIndex: number }) {
       anchor={CENTER_ANCHOR}
       zIndex={zIndex}
       tracksViewChanges={isTracking}
+      // Without this, the press bubbles to the map's onPress.
+      stopPropagation
       onPress={marker.onPress}>
       {marker.view}
     </Marker>
@@ -44,24 +54,25 @@ function FittedMap({
   const mapRef = useRef<MapView>(null);
   const hasFitted = useRef(false);
   const [isReady, setIsReady] = useState(false);
-  const [hasLayout, setHasLayout] = useState(false);
+  const [height, setHeight] = useState(0);
+  const visibleHeight = height - top - bottom;
   const reportPress = ({ latitude, longitude }: LatLng) =>
     onPress?.({ lat: latitude, lon: longitude });
 
   const fitCamera = useEffectEvent(() => {
     const corners = getBounds(fitPoints, MIN_SPAN_DEGREES).map(toLatLng);
     mapRef.current?.fitToCoordinates(corners, {
-      edgePadding: EDGE_PADDING,
+      edgePadding: getEdgePadding(visibleHeight),
       animated: hasFitted.current,
     });
     hasFitted.current = true;
   });
 
   useEffect(() => {
-    if (isReady && hasLayout) {
+    if (isReady && visibleHeight > 0) {
       fitCamera();
     }
-  }, [isReady, hasLayout, fitKey, top, bottom]);
+  }, [isReady, visibleHeight, fitKey]);
 
   return (
     <MapView
@@ -75,7 +86,7 @@ function FittedMap({
       toolbarEnabled={false}
       moveOnMarkerPress={false}
       onMapReady={() => setIsReady(true)}
-      onLayout={() => setHasLayout(true)}
+      onLayout={event => setHeight(event.nativeEvent.layout.height)}
       onPress={event => reportPress(event.nativeEvent.coordinate)}
       onPoiClick={event => reportPress(event.nativeEvent.coordinate)}
       style={StyleSheet.absoluteFill}>
