@@ -27,6 +27,7 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 20_000 },
   projects: [
+    { name: 'benchmarks', testDir: 'benchmarks', testMatch: '*.benchmark.ts' },
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' },
     {
       name: 'screenshots',

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, signInToAdmin, test } from '../support/fixtures';
 
-const VIEWPORTS = { desktop: { width: 1200, height: 760 }, phone: { width: 390, height: 844 } };
+const VIEWPORTS = { desktop: { width: 1360, height: 760 }, phone: { width: 390, height: 844 } };
 
 for (const [device, viewport] of Object.entries(VIEWPORTS)) {
   test(`admin on a ${device}`, async ({ page, request, demo }) => {

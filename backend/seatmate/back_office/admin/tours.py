@@ -20,8 +20,10 @@ OFFICE_FIELDS = [
     ("code", "title"),
     ("start_date", "end_date"),
     ("timezone", "destination_timezone"),
-    ("vehicle", "guide"),
-    ("emergency_phone", "cover"),
+    "vehicle",
+    "guide",
+    "emergency_phone",
+    "cover",
     "source_tour",
     "is_cancelled",
 ]

@@ -72,7 +72,8 @@ class TripAdmin(ModelAdmin):
     inlines = [ParticipantInline, DocumentInline, TripAccessInline]
     fields = [
         "booking_number",
-        ("tour", "customer"),
+        "tour",
+        "customer",
         ("departure_name", "departure_time"),
         "coordinates",
         "is_cancelled",
