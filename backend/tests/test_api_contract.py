@@ -67,6 +67,9 @@ def test_response_matches_the_schema(case, account, trip, existing_path_paramete
         if isinstance(parameters, dict) and "tripId" in parameters:
             parameters["tripId"] = str(trip.pk)
 
-    case.call_and_validate(
-        headers={"Authorization": f"Bearer {start_session(account).access}"}, checks=CHECKS
-    )
+    # The WSGI transport does not decompress responses.
+    headers = {
+        "Authorization": f"Bearer {start_session(account).access}",
+        "Accept-Encoding": "identity",
+    }
+    case.call_and_validate(headers=headers, checks=CHECKS)

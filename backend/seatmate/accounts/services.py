@@ -76,6 +76,7 @@ def request_password_reset(*, email: str, language: str, client_address: str) ->
     token = default_token_generator.make_token(account)
     path = reverse("password_reset_confirm", args=[encoded_id, token])
     queue_mail(
+        account_id=account.pk,
         recipient=account.email,
         template_name="accounts/password_reset_mail.txt",
         context={"reset_url": settings.PUBLIC_URL + path},

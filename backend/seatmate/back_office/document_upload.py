@@ -15,25 +15,34 @@ from seatmate.trips.models import Document, Trip
 from seatmate.trips.models.documents import validate_pdf
 
 MAX_BOOKING_NUMBER_PARTS = 12
+# A date, or the "(1)" that marks a copy.
+IGNORED_PATTERN = re.compile(r"(?<!\d)(20\d\d-[01]\d-[0-3]\d|\d\d\.\d\d\.20\d\d)(?!\d)|\(\d+\)")
 
 
 @dataclass
 class UploadReport:
     attached: list[str] = field(default_factory=list)
-    problems: list[str] = field(default_factory=list)
+    errors: list[str] = field(default_factory=list)
 
 
 def split_parts(text: str) -> tuple[str, ...]:
     return tuple(re.findall("[A-Z]+|[0-9]+", anyascii(text).upper()))
 
 
+def is_between_numbers(parts: tuple[str, ...], index: int) -> bool:
+    return 0 < index < len(parts) and parts[index - 1].isdigit() and parts[index].isdigit()
+
+
 def find_trip(file_name: str) -> Trip:
     """Compare whole runs of letters and digits, so that BW-281 does not match BW-2810.pdf."""
-    parts = split_parts(file_name)
+    parts = split_parts(IGNORED_PATTERN.sub(" ", file_name))
+    # A booking number neither starts nor ends between two numbers: BW-7 is not in BW-7-3.pdf.
+    boundaries = [index for index in range(len(parts) + 1) if not is_between_numbers(parts, index)]
     runs = {
-        parts[start : start + length]
-        for start in range(len(parts))
-        for length in range(1, MAX_BOOKING_NUMBER_PARTS + 1)
+        parts[start:end]
+        for start in boundaries
+        for end in boundaries
+        if 0 < end - start <= MAX_BOOKING_NUMBER_PARTS
     }
     candidates = Trip.objects.filter(
         normalized_booking_number__in=["".join(run) for run in runs], customer__is_anonymized=False
@@ -58,7 +67,7 @@ def attach_documents(*, files: list[File[bytes]], document_type: str, title: str
             validate_pdf(file)
             trip = find_trip(str(file.name))
         except ValidationError as error:
-            report.problems += error.messages
+            report.errors += error.messages
             continue
         report.attached.append(f"{file.name} → {trip}, {trip.customer.full_name}")
         file_counts[trip] += 1

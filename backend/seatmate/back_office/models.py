@@ -4,7 +4,7 @@ from seatmate.customers.models import Customer
 
 
 class ImportSnapshot(models.Model):
-    """What the last import said about a tour, customer or booking. It outlives a deleted row."""
+    """The last imported values of a tour, customer or booking. It outlives a deleted row."""
 
     # The kind and the file's identifier, such as "tour:TUS-2809".
     key = models.TextField(primary_key=True)

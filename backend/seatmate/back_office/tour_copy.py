@@ -1,5 +1,3 @@
-from zoneinfo import ZoneInfo
-
 from django.forms import model_to_dict
 
 from seatmate.checklists.models import TemplateAssignment
@@ -9,7 +7,8 @@ from seatmate.trips.models import Tour
 def copy_tour_content(source: Tour, target: Tour) -> None:
     """Add the cover, checklist template, meeting points and itinerary days that `target` lacks."""
     target.cover = target.cover or source.cover
-    if not target.meeting_points.exists():
+    # A destination zone that differs from the departure zone is a choice that staff made.
+    if target.destination_timezone == target.timezone and not target.meeting_points.exists():
         target.destination_timezone = source.destination_timezone
     target.save(update_fields=["cover", "destination_timezone"])
 
@@ -20,10 +19,7 @@ def copy_tour_content(source: Tour, target: Tour) -> None:
 
     for meeting in source.meeting_points.all():
         timezone_name = meeting.effective_timezone
-        # Adding days to a local time keeps the clock time across a daylight saving change.
-        time = meeting.time.astimezone(ZoneInfo(timezone_name)) + (
-            target.start_date - source.start_date
-        )
+        time = meeting.local_time + (target.start_date - source.start_date)
         defaults = {**model_to_dict(meeting, ["note", "lat", "lon"]), "timezone": timezone_name}
         target.meeting_points.get_or_create(name=meeting.name, time=time, defaults=defaults)
 

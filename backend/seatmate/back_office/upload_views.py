@@ -26,7 +26,7 @@ def handle_booking_import(request: HttpRequest) -> HttpResponse:
         try:
             context["summary"] = import_bookings(file, is_preview=is_preview)
         except BookingFileError as error:
-            context["problems"] = error.problems
+            context["errors"] = error.errors
         else:
             if not is_preview:
                 messages.success(request, "Imported. " + ". ".join(context["summary"].lines))

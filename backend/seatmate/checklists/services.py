@@ -1,14 +1,23 @@
+from collections import defaultdict
+from typing import NamedTuple
 from uuid import UUID
 
 from django.db import transaction
 
 from seatmate.accounts.models import Account
-from seatmate.checklists.models import MAX_ITEM_COUNT, ChecklistItem, TemplateItem
+from seatmate.checklists.models import MAX_ITEM_COUNT, ChecklistItem
 from seatmate.core.locks import acquire_lock
 from seatmate.sync.services import RecordLimit
 from seatmate.trips.models import Trip
 
 ITEM_LIMIT = RecordLimit(MAX_ITEM_COUNT, "checklist_limit_reached")
+TEMPLATE_ITEM_LOOKUP = "tour__checklist_assignment__template__items"
+
+
+class TemplateRow(NamedTuple):
+    pk: int
+    category: str
+    label: str
 
 
 def get_checklist_items(account: Account, trip_ids: list[UUID]) -> list[ChecklistItem]:
@@ -28,23 +37,26 @@ def get_checklist_items(account: Account, trip_ids: list[UUID]) -> list[Checklis
 def build_missing_items(
     account: Account, trip_ids: list[UUID], items: list[ChecklistItem]
 ) -> list[ChecklistItem]:
-    trips = Trip.objects.filter(pk__in=trip_ids).filter_current()
-    template_ids = dict(trips.values_list("id", "tour__checklist_assignment__template_id"))
-    template_items = list(TemplateItem.objects.filter(template__in=template_ids.values()))
+    rows = (
+        Trip.objects.filter(pk__in=trip_ids, **{f"{TEMPLATE_ITEM_LOOKUP}__isnull": False})
+        .filter_current()
+        .values_list("id", *(f"{TEMPLATE_ITEM_LOOKUP}__{name}" for name in TemplateRow._fields))
+    )
+    template_rows = defaultdict(list)
+    for trip_id, *values in rows:
+        template_rows[trip_id].append(TemplateRow(*values))
+    items_by_trip = defaultdict(list)
+    for item in items:
+        items_by_trip[item.trip_id].append(item)
     return [
         copy
-        for trip_id, template_id in template_ids.items()
-        for copy in copy_template_items(
-            account,
-            trip_id,
-            [item for item in template_items if item.template_id == template_id],
-            [item for item in items if item.trip_id == trip_id],
-        )
+        for trip_id, trip_rows in template_rows.items()
+        for copy in copy_template_items(account, trip_id, sorted(trip_rows), items_by_trip[trip_id])
     ]
 
 
 def copy_template_items(
-    account: Account, trip_id: UUID, template_items: list[TemplateItem], items: list[ChecklistItem]
+    account: Account, trip_id: UUID, template_items: list[TemplateRow], items: list[ChecklistItem]
 ) -> list[ChecklistItem]:
     """An item that the traveller deleted or renamed counts as present."""
     copied_ids = {item.template_item_id for item in items}
@@ -54,7 +66,7 @@ def copy_template_items(
         for template_item in template_items
         if template_item.pk not in copied_ids and template_item.label.casefold() not in labels
     }
-    free_count = MAX_ITEM_COUNT - sum(item.deleted_at is None for item in items)
+    remaining_capacity = MAX_ITEM_COUNT - sum(item.deleted_at is None for item in items)
     first_sort_order = max((item.sort_order for item in items), default=0) + 1
     return [
         ChecklistItem(
@@ -63,8 +75,8 @@ def copy_template_items(
             category=template_item.category,
             label=template_item.label,
             sort_order=first_sort_order + index,
-            template_item=template_item,
+            template_item_id=template_item.pk,
             template_label=template_item.label,
         )
-        for index, template_item in enumerate(list(missing_items.values())[:free_count])
+        for index, template_item in enumerate(list(missing_items.values())[:remaining_capacity])
     ]

@@ -1,11 +1,51 @@
+from hashlib import sha256
 from typing import Any
 
+from django import forms
 from django.contrib import admin
+from django.db.models import Model
 from django.http import HttpRequest
 from django.utils.timesince import timesince
 from unfold.admin import ModelAdmin
 
+from seatmate.core.locks import acquire_lock
 from seatmate.core.models import Operator
+
+STALE_PAGE_ERROR = "This was changed while your page was open. Open it again and repeat your edit."
+
+
+class VersionCheckedAdmin(ModelAdmin):
+    """Refuses a form whose row or inline rows changed after the page was loaded."""
+
+    change_form_template = "core/versioned_change_form.html"
+
+    def compute_version(self, row: Model) -> str:
+        querysets = [self.model.objects.filter(pk=row.pk)]
+        querysets += [
+            inline.model.objects.filter(**{self.opts.model_name: row.pk}) for inline in self.inlines
+        ]
+        values = [list(queryset.order_by("pk").values_list()) for queryset in querysets]
+        return sha256(repr(values).encode()).hexdigest()
+
+    def get_form(self, request: HttpRequest, obj: Any = None, **options: Any) -> Any:
+        base_form = super().get_form(request, obj, **options)
+
+        def check_version(form: forms.BaseForm) -> Any:
+            acquire_lock(obj.pk)
+            if request.POST.get("_version") != self.compute_version(obj):
+                raise forms.ValidationError(STALE_PAGE_ERROR)
+            return base_form.clean(form)
+
+        return (
+            type(base_form.__name__, (base_form,), {"clean": check_version}) if obj else base_form
+        )
+
+    def render_change_form(
+        self, request: HttpRequest, context: dict[str, Any], **options: Any
+    ) -> Any:
+        if row := context["original"]:
+            context["row_version"] = request.POST.get("_version") or self.compute_version(row)
+        return super().render_change_form(request, context, **options)
 
 
 class RequestAdmin(ModelAdmin):

@@ -2,11 +2,13 @@
 
 import asyncio
 import json
+import os
 from collections.abc import Iterable, Mapping
+from functools import cache
+from threading import Thread
 from typing import Any
 from uuid import UUID
 
-from asgiref.sync import async_to_sync
 from channels import DEFAULT_CHANNEL_LAYER
 from channels.layers import channel_layers
 from django.core.serializers.json import DjangoJSONEncoder
@@ -45,7 +47,21 @@ def close_sockets(account_id: UUID) -> None:
 
 def send_after_commit(messages: list[tuple[UUID, dict[str, str]]]) -> None:
     if messages:
-        transaction.on_commit(lambda: async_to_sync(send_to_groups)(messages), robust=True)
+        transaction.on_commit(lambda: send_and_wait(messages), robust=True)
+
+
+@cache
+def get_publisher_loop(process_id: int) -> asyncio.AbstractEventLoop:
+    """The channel layer connects once per event loop, so each process keeps one loop running."""
+    loop = asyncio.new_event_loop()
+    Thread(target=loop.run_forever, name="event-publisher", daemon=True).start()
+    return loop
+
+
+def send_and_wait(messages: list[tuple[UUID, dict[str, str]]]) -> None:
+    asyncio.run_coroutine_threadsafe(
+        send_to_groups(messages), get_publisher_loop(os.getpid())
+    ).result()
 
 
 async def send_to_groups(messages: list[tuple[UUID, dict[str, str]]]) -> None:

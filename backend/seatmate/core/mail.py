@@ -3,6 +3,7 @@
 import logging
 from datetime import timedelta
 from typing import Any
+from uuid import UUID
 
 from django.conf import settings
 from django.core.mail import EmailMessage
@@ -24,14 +25,16 @@ MAX_AGE = timedelta(days=7)
 
 
 def queue_mail(
-    *, recipient: str, template_name: str, context: dict[str, Any], language: str
+    *, account_id: UUID, recipient: str, template_name: str, context: dict[str, Any], language: str
 ) -> None:
     """Queue a plain text mail. The first line of the rendered template is the subject."""
     with translation.override(language):
         text = render_to_string(template_name, {**context, "operator": get_operator()})
     subject, *body_lines = text.strip().splitlines()
     body = "\n".join(body_lines).strip()
-    OutgoingMail.objects.create(recipient=recipient, subject=subject, body=body)
+    OutgoingMail.objects.create(
+        account_id=account_id, recipient=recipient, subject=subject, body=body
+    )
     enqueue_task(send_due_mail)
 
 
@@ -43,6 +46,7 @@ def queue_staff_mail(recipients: list[str], template_name: str, row: Model) -> N
     context = {"row": row, "admin_url": settings.PUBLIC_URL + admin_path}
     for recipient in set(recipients) - {""}:
         queue_mail(
+            account_id=row.serializable_value("account"),
             recipient=recipient,
             template_name=template_name,
             context=context,

@@ -35,6 +35,8 @@ class Operator(models.Model):
 class OutgoingMail(models.Model):
     """A mail that SMTP has not accepted yet. Delivery deletes the row."""
 
+    # The account that the mail is about, so that data deletion finds it.
+    account_id = models.UUIDField(null=True)
     recipient = models.EmailField()
     subject = models.TextField()
     body = models.TextField()

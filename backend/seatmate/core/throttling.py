@@ -5,7 +5,7 @@ from contextlib import contextmanager
 from dataclasses import dataclass
 from datetime import timedelta
 
-from django.db import transaction
+from django.db import connection, transaction
 from django.db.models import F
 from django.http import HttpRequest
 from django.utils import timezone
@@ -13,6 +13,18 @@ from django.utils.crypto import salted_hmac
 from rest_framework.exceptions import Throttled
 
 from seatmate.core.models import AttemptCounter
+
+# One statement creates, restarts or increments a counter, and locks it until the commit.
+INCREMENT_SQL = """
+    INSERT INTO core_attemptcounter AS counter (key, attempt_count, expires_at)
+    VALUES (%(key)s, 1, %(expires_at)s)
+    ON CONFLICT (key) DO UPDATE SET
+        attempt_count = CASE WHEN counter.expires_at > %(now)s
+            THEN counter.attempt_count + 1 ELSE 1 END,
+        expires_at = CASE WHEN counter.expires_at > %(now)s
+            THEN counter.expires_at ELSE excluded.expires_at END
+    RETURNING attempt_count, expires_at
+"""
 
 
 @dataclass(frozen=True)
@@ -34,16 +46,14 @@ def count_attempt(identities: Mapping[RateLimit, object]) -> None:
     """Count one attempt against each limit, or against none and raise Throttled."""
     now = timezone.now()
     for limit, identity in identities.items():
-        counter, _ = AttemptCounter.objects.select_for_update().get_or_create(
-            key=limit.build_key(identity), defaults={"expires_at": now}
-        )
-        if counter.expires_at <= now:
-            counter.attempt_count = 0
-            counter.expires_at = now + limit.window
-        if counter.attempt_count >= limit.max_attempts:
-            raise Throttled(wait=(counter.expires_at - now).total_seconds())
-        counter.attempt_count += 1
-        counter.save()
+        with connection.cursor() as cursor:
+            cursor.execute(
+                INCREMENT_SQL,
+                {"key": limit.build_key(identity), "now": now, "expires_at": now + limit.window},
+            )
+            attempt_count, expires_at = cursor.fetchone()
+        if attempt_count > limit.max_attempts:
+            raise Throttled(wait=(expires_at - now).total_seconds())
 
 
 @contextmanager

@@ -35,7 +35,7 @@ class HealthView(PublicApiView):
         except DatabaseError as error:
             message = "The database is unreachable."
             raise ApiError("database_unavailable", message, status_code=503) from error
-        return Response(status=204, headers={"Cache-Control": "no-store"})
+        return Response(status=204)
 
 
 class OperatorView(PublicApiView):

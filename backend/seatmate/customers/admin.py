@@ -3,15 +3,14 @@ from django.db.models import QuerySet
 from django.forms.utils import pretty_name
 from django.http import HttpRequest
 from django.utils.html import format_html_join
-from unfold.admin import ModelAdmin
 
-from seatmate.core.admin import RequestAdmin
+from seatmate.core.admin import RequestAdmin, VersionCheckedAdmin
 from seatmate.customers.change_requests import decide_change_requests
 from seatmate.customers.models import Customer, ProfileChangeRequest
 
 
 @admin.register(Customer)
-class CustomerAdmin(ModelAdmin):
+class CustomerAdmin(VersionCheckedAdmin):
     ordering = ["last_name", "first_name"]
     list_display = ["customer_number", "last_name", "first_name", "city", "phone", "account"]
     list_select_related = ["account"]

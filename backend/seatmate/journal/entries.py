@@ -15,6 +15,7 @@ from seatmate.sync.services import advance_timestamp, lock_or_build_record, lock
 from seatmate.trips.models import Trip
 
 WRITING_LEAD_TIME = timedelta(days=7)
+TOUR_DATE_FIELDS = ["tour__start_date", "tour__end_date", "tour__timezone"]
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -34,7 +35,7 @@ def write_entry(
 ) -> JournalEntry:
     require_writable_journal(account)
     entry = lock_or_build_record(JournalEntry, account, entry_id, trip_id)
-    entry.trip = Trip.objects.select_related("tour").get(pk=trip_id)
+    entry.trip = Trip.objects.select_related("tour").only(*TOUR_DATE_FIELDS).get(pk=trip_id)
     # An existing entry stays editable when staff move or shorten the tour.
     if entry.is_new:
         entry.day_index = day_index

@@ -1,6 +1,5 @@
 from uuid import UUID, uuid4
 
-from django.db.models import Prefetch
 from django.http import FileResponse
 from django.shortcuts import get_object_or_404
 from drf_spectacular.types import OpenApiTypes
@@ -25,7 +24,6 @@ from seatmate.journal.serializers import (
 from seatmate.sync.serializers import TripFilterSerializer
 from seatmate.sync.services import get_records
 from seatmate.sync.views import build_list_response, build_record_response, get_requested_trip_ids
-from seatmate.trips.models import Trip
 
 ENTRY_RESPONSES = {200: JournalEntrySerializer, 204: None}
 
@@ -34,9 +32,10 @@ class JournalView(APIView):
     @extend_schema(parameters=[TripFilterSerializer], responses=JournalEntrySerializer(many=True))
     def get(self, request: Request) -> Response:
         entries = get_records(JournalEntry, get_account(request), get_requested_trip_ids(request))
-        trips = Prefetch("trip", Trip.objects.select_related("tour"))
         return build_list_response(
-            request, JournalEntrySerializer, entries.prefetch_related(trips, "conflict_copies")
+            request,
+            JournalEntrySerializer,
+            entries.select_related("trip__tour").prefetch_related("conflict_copies"),
         )
 
 

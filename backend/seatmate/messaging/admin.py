@@ -6,9 +6,9 @@ from django.http import HttpRequest
 from django.utils.timesince import timesince, timeuntil
 
 from seatmate.messaging.delivery import deliver_due_messages
+from seatmate.messaging.delivery_status import list_recipients
 from seatmate.messaging.forms import GuideMessageForm, MessageForm
 from seatmate.messaging.models import Message
-from seatmate.messaging.reach import list_recipients
 from seatmate.trips.admin import TourScopedAdmin, can_view_all_tours, filter_by_assigned_tours
 from seatmate.trips.models import Tour
 

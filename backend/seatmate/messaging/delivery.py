@@ -53,6 +53,7 @@ def mail_unseen_messages() -> None:
     for receipt in due_receipts.select_for_update(skip_locked=True, of=["self"]):
         account = receipt.account
         queue_mail(
+            account_id=account.pk,
             recipient=account.email,
             template_name="messaging/message_mail.txt",
             context=receipt.message.get_content(account.language),

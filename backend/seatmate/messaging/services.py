@@ -16,13 +16,21 @@ INBOX_SIZE = 200
 
 def get_visible_messages(account: Account) -> tuple[QuerySet[Message], dict[UUID, UUID]]:
     """Return the account's messages, and the id of its trip for each tour id."""
-    trips = list(get_accessible_trips(account).values_list("id", "tour_id", "is_cancelled"))
-    trip_ids_by_tour = {
-        tour_id: trip_id for trip_id, tour_id, is_cancelled in trips if not is_cancelled
-    }
+    trips = list(
+        get_accessible_trips(account)
+        .order_by("-is_cancelled")
+        .values_list("id", "tour_id", "is_cancelled")
+    )
+    trip_ids_by_tour = {tour_id: trip_id for trip_id, tour_id, _ in trips}
+    booked_tour_ids = {tour_id for _, tour_id, is_cancelled in trips if not is_cancelled}
+    tour_condition = Q(tour__in=booked_tour_ids)
+    if cancelled_tour_ids := trip_ids_by_tour.keys() - booked_tour_ids:
+        # A cancelled booking keeps the tour's messages that it received before.
+        received_ids = Receipt.objects.filter(account=account).values("message_id")
+        tour_condition |= Q(tour__in=cancelled_tour_ids, pk__in=received_ids)
     messages = Message.objects.filter(
         Q(trip__in=[trip_id for trip_id, _, _ in trips])
-        | Q(tour__in=list(trip_ids_by_tour))
+        | tour_condition
         | Q(trip=None, tour=None, sent_at__gte=account.created_at),
         sent_at__isnull=False,
     )

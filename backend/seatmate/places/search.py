@@ -7,7 +7,7 @@ from typing import NamedTuple
 from django.db.models import F, Q
 
 from seatmate.places.models import Place, PlaceWord
-from seatmate.places.normalization import split_search_words
+from seatmate.places.normalization import build_search_name, split_search_words
 
 RESULT_COUNT = 20
 CANDIDATE_COUNT = 100
@@ -34,10 +34,16 @@ def search_places(query: str, origin: Origin | None) -> list[Place]:
     words = split_search_words(query)[:MAX_QUERY_WORD_COUNT]
     if max(map(len, words), default=0) < MIN_PREFIX_LENGTH:
         return []
+    # Squaring a tiny offset would underflow in PostgreSQL.
+    origin = origin and (round(origin[0], 5), round(origin[1], 5))
     candidates = find_candidates(build_prefix_condition(words), origin)
     if len(candidates) < MIN_EXACT_MATCH_COUNT:
         for condition in build_typo_conditions(words):
             candidates += find_candidates(condition, origin)
+    if not candidates and len(words) > 1:
+        # The last word may be the town, as in "arena verona".
+        matches = search_places(" ".join(words[:-1]), origin)
+        return sorted(matches, key=lambda place: words[-1] not in build_search_name(place.locality))
 
     candidates.sort(key=lambda candidate: -compute_score(candidate, words, origin))
     place_ids = [candidate.place_id for candidate in select_distinct(candidates)]

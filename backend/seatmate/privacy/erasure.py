@@ -5,11 +5,10 @@ from typing import Any, NamedTuple
 
 from django.apps import apps
 from django.contrib.admin.models import LogEntry
-from django.db.models import Q, QuerySet
+from django.db.models import QuerySet
 
 from seatmate.accounts.models import Account
 from seatmate.core.files import delete_rows_and_files
-from seatmate.core.models import OutgoingMail
 from seatmate.customers.models import Customer
 from seatmate.trips.models import Participant, Trip
 
@@ -29,10 +28,10 @@ def anonymize_customers(customers: QuerySet[Customer]) -> None:
 
 
 def anonymize_participants(participants: QuerySet[Participant]) -> None:
-    participants.update(name="Deleted")
+    participants.update(name="Deleted", import_key="")
 
 
-def keep_bookings(trips: QuerySet[Trip]) -> None:
+def retain_trips(trips: QuerySet[Trip]) -> None:
     """A booking names no person once its customer and participants are anonymous."""
 
 
@@ -45,6 +44,7 @@ class Rule(NamedTuple):
 # Applied in this order: a model precedes those that its lookup passes through.
 RULES = {
     "back_office.ImportSnapshot": Rule("customer__account"),
+    "core.OutgoingMail": Rule("account_id"),
     "journal.Book": Rule("account"),
     "journal.ConflictCopy": Rule("entry__account"),
     "journal.JournalEntry": Rule("account"),
@@ -59,7 +59,7 @@ RULES = {
     "trips.TripAccess": Rule("account"),
     "trips.Document": Rule("trip__customer__account"),
     "trips.Participant": Rule("trip__customer__account", anonymize_participants),
-    "trips.Trip": Rule("customer__account", keep_bookings),
+    "trips.Trip": Rule("customer__account", retain_trips),
     "trips.Guide": Rule("account"),
     "customers.ProfileChangeRequest": Rule("customer__account"),
     "customers.Customer": Rule("account", anonymize_customers),
@@ -67,15 +67,9 @@ RULES = {
     "accounts.Account": Rule("id"),
 }
 
-# These have no relation to the account; erase_account finds their rows by content.
-MODELS_ERASED_BY_CONTENT = {LogEntry._meta.label, OutgoingMail._meta.label}
-
 
 def erase_account(account: Account) -> None:
-    for email in {account.email, *account.customers.values_list("email", flat=True)} - {""}:
-        OutgoingMail.objects.filter(
-            Q(recipient__iexact=email) | Q(body__icontains=f" {email}")
-        ).delete()
+    """Apply every rule, and delete the admin log entries of the affected rows."""
     for model_label, rule in RULES.items():
         rows = apps.get_model(model_label).objects.filter(**{rule.account_lookup: account.pk})
         # The admin's log keeps the display text of a row and of its inline rows.

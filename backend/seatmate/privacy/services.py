@@ -15,10 +15,11 @@ from seatmate.trips.access import get_accessible_trips
 @transaction.atomic
 def request_deletion(account: Account) -> DeletionRequest:
     """An account has at most one request, so repeating this changes nothing."""
-    deletion_request, _ = DeletionRequest.objects.get_or_create(account=account)
-    account.deletion_requested_at = deletion_request.created_at
-    account.save(update_fields=["deletion_requested_at"])
-    publish_resource_change([account.pk], "profile")
+    deletion_request, is_new = DeletionRequest.objects.get_or_create(account=account)
+    if is_new:
+        account.deletion_requested_at = deletion_request.created_at
+        account.save(update_fields=["deletion_requested_at"])
+        publish_resource_change([account.pk], "profile")
     return deletion_request
 
 
@@ -51,6 +52,7 @@ def complete_request(request_id: UUID) -> None:
     deletion_request.status = DeletionRequest.Status.DONE
     deletion_request.save(update_fields=["status"])
     queue_mail(
+        account_id=account.pk,
         recipient=account.email,
         template_name="privacy/deletion_mail.txt",
         context={},

@@ -39,7 +39,7 @@ class TrackerView(PublicApiView):
         vehicle = get_object_or_404(Vehicle, tracker_secret=secret)
         if report := parse_report(read_payload(request)):
             record_position(vehicle.pk, report)
-        return Response(headers={"Cache-Control": "no-store"})
+        return Response()
 
 
 def read_payload(request: Request) -> Any:

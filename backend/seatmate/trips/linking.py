@@ -59,6 +59,7 @@ def grant_access(account: Account, trip: Trip) -> None:
         bind_customer(customer, account)
     if is_new and customer.email:
         queue_mail(
+            account_id=account.pk,
             recipient=customer.email,
             template_name="trips/booking_linked_mail.txt",
             context={

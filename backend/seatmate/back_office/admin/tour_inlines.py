@@ -3,6 +3,7 @@ from typing import Any
 
 from django import forms
 from django.db.models import QuerySet
+from django.forms import BaseInlineFormSet
 from django.http import HttpRequest
 from django.utils import timezone
 from unfold.admin import StackedInline
@@ -44,7 +45,7 @@ class MeetingPointForm(CoordinatesForm):
 
     def clean_vehicle_position(self) -> tuple[float, float] | None:
         if not self.cleaned_data["vehicle_position"]:
-            if not self["coordinates"].value():
+            if not self.cleaned_data.get("coordinates") and "coordinates" not in self.errors:
                 raise forms.ValidationError("Enter coordinates, or tick this box.")
             return None
         earliest_time = timezone.now() - timedelta(minutes=MAX_POSITION_AGE_MINUTES)
@@ -84,9 +85,23 @@ class ItineraryDayForm(CoordinatesForm):
         return self.cleaned_data["coordinates"]
 
 
+class ItineraryFormSet(BaseInlineFormSet[ItineraryDay, Tour, ItineraryDayForm]):
+    def clean(self) -> None:
+        super().clean()
+        if not (self.instance.start_date and self.instance.end_date):
+            return
+        for form in self.forms:
+            if (
+                "day_index" in form.changed_data
+                and form.cleaned_data.get("day_index", 0) > self.instance.day_count
+            ):
+                form.add_error("day_index", f"The tour has {self.instance.day_count} days.")
+
+
 class ItineraryDayInline(StackedInline):
     model = ItineraryDay
     form = ItineraryDayForm
+    formset = ItineraryFormSet
     fields = [
         ("day_index", "title"),
         "description",

@@ -10,9 +10,10 @@ from unfold.widgets import UnfoldAdminSelectWidget
 
 from seatmate.back_office.admin.tour_inlines import ItineraryDayInline, MeetingPointInline
 from seatmate.back_office.change_messages.announcing import announce_tour_changes
-from seatmate.back_office.rescheduling import move_departures
+from seatmate.back_office.rescheduling import move_departures, move_meeting_points
 from seatmate.back_office.tour_copy import copy_tour_content
 from seatmate.checklists.admin import TemplateAssignmentInline
+from seatmate.core.admin import VersionCheckedAdmin
 from seatmate.trips.admin import TourScopedAdmin, can_view_all_tours
 from seatmate.trips.models import Guide, Participant, Tour
 
@@ -39,9 +40,13 @@ class OfficeTourForm(forms.ModelForm[Tour]):
         help_text="On saving, adds its cover, checklist, programme and meeting points.",
     )
 
+    def clean_code(self) -> str:
+        # The booking import matches codes in upper case.
+        return str(self.cleaned_data["code"]).upper()
+
 
 @admin.register(Tour)
-class TourAdmin(TourScopedAdmin):
+class TourAdmin(TourScopedAdmin, VersionCheckedAdmin):
     guide_lookup = "guide"
     ordering = ["-start_date"]
     list_display = ["code", "title", "start_date", "end_date", "vehicle", "guide", "get_state"]
@@ -88,7 +93,13 @@ class TourAdmin(TourScopedAdmin):
     def save_related(self, request: HttpRequest, form: Any, formsets: Any, change: bool) -> None:
         super().save_related(request, form, formsets, change)
         if change and {"start_date", "timezone"} & set(form.changed_data):
-            move_departures(form.instance, form.initial["start_date"], form.initial["timezone"])
+            tour, previous_start_date = form.instance, form.initial["start_date"]
+            move_departures(tour, previous_start_date, form.initial["timezone"])
+            edited_ids = [row.instance.pk for row in formsets[0] if "time" in row.changed_data]
+            move_meeting_points(
+                tour.meeting_points.exclude(pk__in=edited_ids),
+                tour.start_date - previous_start_date,
+            )
         if source_tour := form.cleaned_data.get("source_tour"):
             copy_tour_content(source_tour, form.instance)
 

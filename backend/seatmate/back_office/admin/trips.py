@@ -1,5 +1,5 @@
 from contextlib import nullcontext
-from datetime import datetime
+from datetime import datetime, timedelta
 from typing import Any
 
 from django import forms
@@ -7,9 +7,10 @@ from django.contrib import admin
 from django.db import transaction
 from django.db.models import QuerySet
 from django.http import HttpRequest
-from unfold.admin import ModelAdmin, TabularInline
+from unfold.admin import TabularInline
 
 from seatmate.back_office.change_messages.announcing import announce_trip_changes
+from seatmate.core.admin import VersionCheckedAdmin
 from seatmate.core.files import delete_rows_and_files
 from seatmate.core.forms import CoordinatesForm
 from seatmate.core.local_time import (
@@ -35,7 +36,11 @@ class TripForm(CoordinatesForm):
         tour = self.cleaned_data.get("tour")
         if tour is None:
             raise forms.ValidationError("Choose a tour first; it sets the time zone.")
-        return convert_from_local_time(self.cleaned_data["departure_time"], tour.timezone)
+        local_time = self.cleaned_data["departure_time"]
+        # A feeder coach can leave on the evening before the tour starts.
+        if not tour.start_date - timedelta(days=1) <= local_time.date() <= tour.end_date:
+            raise forms.ValidationError(f"The tour runs from {tour.start_date} to {tour.end_date}.")
+        return convert_from_local_time(local_time, tour.timezone)
 
 
 class ParticipantInline(TabularInline):
@@ -61,7 +66,7 @@ class TripAccessInline(TabularInline):
 
 
 @admin.register(Trip)
-class TripAdmin(ModelAdmin):
+class TripAdmin(VersionCheckedAdmin):
     form = TripForm
     ordering = ["-departure_time"]
     list_display = ["booking_number", "tour", "customer", "departure_name", "get_status"]

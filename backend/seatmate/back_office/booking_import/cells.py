@@ -61,7 +61,7 @@ def parse_postal_code(cell: Any, country: str) -> str:
 
 def parse_degrees(cell: Any) -> float:
     text = parse_text(cell).replace(",", ".").replace("−", "-")
-    if not re.fullmatch(r"[+-]?\d{1,3}(\.\d+)?", text):
+    if not re.fullmatch(r"[+-]?\d{1,3}(\.\d+)?([eE][+-]?\d\d?)?", text):
         raise ValidationError("Expected decimal degrees, such as 48.1426.")
     return round(float(text), 6)
 

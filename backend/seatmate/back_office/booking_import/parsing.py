@@ -7,6 +7,7 @@ from functools import cache, partial
 from typing import IO, Any
 
 from django.core.exceptions import ValidationError
+from django.utils import timezone
 
 from seatmate.back_office.booking_import import cells
 from seatmate.back_office.booking_import.errors import BookingFileError
@@ -42,6 +43,8 @@ DATE_COLUMNS = ["start_date", "end_date", "birth_date"]
 CELL_PARSERS: dict[str, Callable[[Any], Any]] = {
     "booking_number": cells.parse_identifier,
     "customer_number": cells.parse_identifier,
+    "tour_code": lambda cell: cells.parse_identifier(cell).upper(),
+    "email": lambda cell: cells.parse_text(cell).lower(),
     "status": cells.parse_cancellation,
     "emergency_phone": cells.parse_phone,
     "phone": cells.parse_phone,
@@ -60,11 +63,10 @@ class Record:
     participants: list[tuple[str, str]] = field(default_factory=list)
 
     def get_fields(self, model: Any) -> Values:
-        return {
-            name: self.row[column] for column, (owner, name) in COLUMNS.items() if owner is model
-        }
+        return {COLUMNS[column][1]: self.row[column] for column in list_columns(model)}
 
 
+@cache
 def list_columns(model: Any) -> list[str]:
     return [column for column, (owner, _) in COLUMNS.items() if owner is model]
 
@@ -79,13 +81,13 @@ class RowParser:
             | CELL_PARSERS
             | dict.fromkeys(DATE_COLUMNS, partial(cells.parse_date, date_orders=date_orders))
         )
-        self.problems: list[str] = []
+        self.errors: list[str] = []
         # Most values repeat on many rows.
         self.parse_cached_cell = cache(self.parse_cell)
         self.convert_cached_time = cache(convert_from_local_time)
 
-    def report_problem(self, row_number: int, column: str, message: str) -> None:
-        self.problems.append(f"Row {row_number}, column {column}: {message}")
+    def report_error(self, row_number: int, column: str, message: str) -> None:
+        self.errors.append(f"Row {row_number}, column {column}: {message}")
 
     def parse_cell(self, column: str, cell: Any, country: str) -> Any:
         if column == "departure_time":
@@ -106,19 +108,21 @@ class RowParser:
                 row[column] = self.parse_cached_cell(column, cell, country)
             except ValidationError as error:
                 text = cells.parse_text(cell)[:60]
-                self.report_problem(
+                self.report_error(
                     row_number, column, f"“{text}”. {error.messages[0]}" if text else "It is empty."
                 )
         if len(row) < len(COLUMNS):
             return None
 
         if row["end_date"] < row["start_date"]:
-            self.report_problem(row_number, "end_date", "It is before start_date.")
+            self.report_error(row_number, "end_date", "It is before start_date.")
+        if row["birth_date"] and row["birth_date"] > timezone.localdate():
+            self.report_error(row_number, "birth_date", "It is in the future.")
         try:
             local_time = datetime.combine(row["start_date"], row["departure_time"])
             row["departure_time"] = self.convert_cached_time(local_time, row["timezone"])
         except ValidationError as error:
-            self.report_problem(row_number, "departure_time", error.messages[0])
+            self.report_error(row_number, "departure_time", error.messages[0])
         return row
 
     def add_record(
@@ -127,8 +131,9 @@ class RowParser:
         """Return the first record under `key`, and report where `new_record` contradicts it."""
         record = records.setdefault(key, new_record)
         for column in columns:
-            if record.row[column] != new_record.row[column]:
-                self.report_problem(
+            value, new_value = record.row[column], new_record.row[column]
+            if value != new_value and str(value).casefold() != str(new_value).casefold():
+                self.report_error(
                     new_record.row_number,
                     column,
                     f"It differs from row {record.row_number}, which is also about {key}.",
@@ -153,7 +158,10 @@ def parse_booking_file(file: IO[bytes]) -> dict[str, Record]:
             trip = parser.add_record(
                 trips, normalize_booking_number(row["booking_number"]), record, trip_columns
             )
-            trip.participants.append((row["participant_name"], row["seat"]))
-    if parser.problems:
-        raise BookingFileError(*parser.problems)
+            participant = (row["participant_name"], row["seat"])
+            if row["seat"] and participant in trip.participants:
+                parser.report_error(row_number, "seat", "The row repeats an earlier one.")
+            trip.participants.append(participant)
+    if parser.errors:
+        raise BookingFileError(*parser.errors)
     return trips

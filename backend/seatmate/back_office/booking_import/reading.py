@@ -17,8 +17,8 @@ MAX_FILE_BYTES = 30_000_000
 MAX_UNPACKED_BYTES = 150_000_000
 MAX_ROW_COUNT = 50_000
 MAX_ROWS_ABOVE_HEADER = 20
-FORMAT_PROBLEM = "The file is not an XLSX workbook, or a CSV file in UTF-8 or Windows-1252."
-ROW_COUNT_PROBLEM = f"The file has more than {MAX_ROW_COUNT:,} rows. Split it by tour."
+FORMAT_ERROR = "The file is not an XLSX workbook, or a CSV file in UTF-8 or Windows-1252."
+ROW_COUNT_ERROR = f"The file has more than {MAX_ROW_COUNT:,} rows. Split it by tour."
 
 NumberedRow = tuple[int, dict[str, Any]]
 
@@ -29,15 +29,17 @@ def read_rows(file: IO[bytes], column_names: Collection[str]) -> list[NumberedRo
         raise BookingFileError(f"The file is larger than {MAX_FILE_BYTES // 1_000_000} MB.")
     try:
         cell_rows = read_workbook(content) if is_zipfile(BytesIO(content)) else read_csv(content)
-        filled_rows = (
+        non_empty_rows = (
             (number, cells) for number, cells in enumerate(cell_rows, start=1) if has_value(cells)
         )
-        header = find_header(filled_rows, column_names)
-        data_rows = list(islice(filled_rows, MAX_ROW_COUNT + 1))
+        header = find_header(non_empty_rows, column_names)
+        data_rows = list(islice(non_empty_rows, MAX_ROW_COUNT + 1))
     except (BadZipFile, CalamineError, csv.Error) as error:
-        raise BookingFileError(f"{FORMAT_PROBLEM} ({error})") from error
+        raise BookingFileError(f"{FORMAT_ERROR} ({error})") from error
+    if not data_rows:
+        raise BookingFileError("The file has no rows below its header.")
     if len(data_rows) > MAX_ROW_COUNT:
-        raise BookingFileError(ROW_COUNT_PROBLEM)
+        raise BookingFileError(ROW_COUNT_ERROR)
     return [(number, name_cells(number, cells, header)) for number, cells in data_rows]
 
 
@@ -49,7 +51,13 @@ def read_workbook(content: bytes) -> Iterator[Sequence[Any]]:
         raise BookingFileError(
             f"The workbook unpacks to over {MAX_UNPACKED_BYTES // 1_000_000} MB."
         )
-    sheet = CalamineWorkbook.from_filelike(BytesIO(content)).get_sheet_by_index(0)
+    workbook = CalamineWorkbook.from_filelike(BytesIO(content))
+    sheets = [
+        sheet for sheet in map(workbook.get_sheet_by_name, workbook.sheet_names) if sheet.height
+    ]
+    if len(sheets) != 1:
+        raise BookingFileError(f"The workbook has {len(sheets)} sheets with data. It needs one.")
+    [sheet] = sheets
     # Skipping the empty area would shift the row numbers.
     return iter(sheet.to_python(skip_empty_area=False))
 
@@ -57,7 +65,7 @@ def read_workbook(content: bytes) -> Iterator[Sequence[Any]]:
 def read_csv(content: bytes) -> Iterator[Sequence[Any]]:
     decoded = from_bytes(content, cp_isolation=["utf_8", "cp1252"]).best()
     if decoded is None:
-        raise BookingFileError(FORMAT_PROBLEM)
+        raise BookingFileError(FORMAT_ERROR)
     text = str(decoded)
     delimiter = max(",;\t|", key=text.count)
     return csv.reader(StringIO(text, newline=""), delimiter=delimiter, skipinitialspace=True)
@@ -75,13 +83,13 @@ def find_header(
         header = ["_".join(re.findall(r"[^\W_]+", str(cell).lower())) for cell in cells]
         if len(set(header) & set(column_names)) < 2:
             continue
-        problems = [
+        errors = [
             f"Row {number}: column {name} {'appears twice' if name in header else 'is missing'}."
             for name in column_names
             if header.count(name) != 1
         ]
-        if problems:
-            raise BookingFileError(*problems)
+        if errors:
+            raise BookingFileError(*errors)
         return header
     raise BookingFileError(
         f"The file has no header row with the columns {', '.join(column_names)}."

@@ -14,6 +14,7 @@ from seatmate.back_office.change_messages.descriptions import (
     describe_trip_changes,
 )
 from seatmate.core.events import publish_resource_change
+from seatmate.core.locks import acquire_lock
 from seatmate.messaging.delivery import deliver_due_messages
 from seatmate.messaging.models import Message
 from seatmate.trips.access import get_account_ids
@@ -27,6 +28,7 @@ def announce_tour_changes(tour_id: UUID) -> Iterator[None]:
     """Send the tour's travellers one message about what the block changes, and update open apps."""
     tours = Tour.objects.filter(pk=tour_id).prefetch_related("meeting_points")
     with transaction.atomic():
+        acquire_lock(tour_id)
         old_tour = tours.get()
         yield
         new_tour = tours.get()
@@ -39,11 +41,14 @@ def announce_trip_changes(trip_ids: Collection[UUID]) -> Iterator[None]:
     """Send each booking one message about what the block changes in it, and update open apps."""
     trips = Trip.objects.filter(pk__in=trip_ids).prefetch_related("tour")
     with transaction.atomic():
-        old_trips = trips.in_bulk()
+        old_trips = trips.select_for_update(no_key=True).in_bulk()
         # Accounts that lose their access in the block must refresh too.
         publish_resource_change(get_account_ids(trips), "trips")
         yield
         for new_trip in trips.all():
+            if new_trip.customer_id != old_trips[new_trip.pk].customer_id:
+                # These accounts linked the booking with the previous customer's surname.
+                new_trip.accesses.filter(is_revoked=False).delete()
             create_message(
                 describe_trip_changes, old_trips[new_trip.pk], new_trip, Message(trip=new_trip)
             )
@@ -53,7 +58,9 @@ def announce_trip_changes(trip_ids: Collection[UUID]) -> Iterator[None]:
 def create_message(
     describe_changes: Callable[[Row, Row], list[str]], old: Row, new: Row, message: Message
 ) -> None:
-    """Save `message` with a text in each language, unless there is nothing to tell."""
+    """Save `message` with a text in each language, if `old` and `new` differ."""
+    if new.is_cancelled and not old.is_cancelled:
+        Message.objects.filter(tour=message.tour, trip=message.trip, sent_at=None).delete()
     tour = new if isinstance(new, Tour) else new.tour
     if tour.get_local_date() > tour.end_date or not describe_changes(old, new):
         return

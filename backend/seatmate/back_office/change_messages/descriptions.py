@@ -33,21 +33,21 @@ def describe_move(name: str, old: tuple[float, float], new: tuple[float, float])
     return [_("%(name)s has moved on the map, from %(old)s to %(new)s.") % values]
 
 
-def describe_cancellation(is_cancelled: bool) -> list[str]:
+def describe_cancellation(was_cancelled: bool, is_cancelled: bool) -> list[str]:
+    if was_cancelled == is_cancelled:
+        return []
     if is_cancelled:
         return [_("Your trip has been cancelled. Please call us if you have any questions.")]
-    return [_("Your trip is no longer cancelled. It takes place as booked.")]
+    return [_("Your trip is no longer cancelled.")]
 
 
 def describe_trip_changes(old: Trip, new: Trip) -> list[str]:
     if new.tour.is_cancelled:
         return []
-    if old.is_cancelled != new.is_cancelled:
-        return describe_cancellation(new.is_cancelled)
+    lines = describe_cancellation(old.is_cancelled, new.is_cancelled)
     if new.is_cancelled or max(old.departure_time, new.departure_time) < timezone.now():
-        return []
+        return lines
 
-    lines = []
     old_time, new_time = (
         format_time(trip.departure_time, trip.tour.timezone) for trip in (old, new)
     )
@@ -63,13 +63,11 @@ def describe_trip_changes(old: Trip, new: Trip) -> list[str]:
 
 
 def describe_tour_changes(old: Tour, new: Tour) -> list[str]:
-    if old.is_cancelled != new.is_cancelled:
-        return describe_cancellation(new.is_cancelled)
+    lines = describe_cancellation(old.is_cancelled, new.is_cancelled)
     if new.is_cancelled:
-        return []
+        return lines
 
     old_meetings = {meeting.pk: meeting for meeting in old.meeting_points.all()}
-    lines = []
     for meeting in new.meeting_points.all():
         if old_meeting := old_meetings.pop(meeting.pk, None):
             lines += describe_meeting_change(old_meeting, meeting)

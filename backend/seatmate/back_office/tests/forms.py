@@ -7,7 +7,8 @@ def read_admin_form(client, path):
     fields = [
         field for form in forms for field in form if not field.field.widget.needs_multipart_form
     ]
-    return {field.html_name: field.value() for field in fields if field.value() is not None}
+    values = {field.html_name: field.value() for field in fields if field.value() is not None}
+    return {**values, "_version": context["row_version"]}
 
 
 def submit_admin_form(client, path, changes):

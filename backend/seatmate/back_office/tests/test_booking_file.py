@@ -57,6 +57,8 @@ REFUSED_FILES = {
     "A number cell loses a leading": encode_workbook(
         convert_columns({"phone": lambda _: 3023125001})
     ),
+    "Row 6, column seat: The row repeats": encode_csv([*SAMPLE_ROWS, DATA_ROWS[0]]),
+    "no rows below its header": encode_csv([HEADER]),
     "no header row": b"%PDF-1.7",
     "larger than 30 MB": bytes(30_000_001),
     "more than 50,000 rows": encode_csv([HEADER] + [["x"]] * 50_001),

@@ -112,3 +112,44 @@ class TestSecondImport:
 
         assert not Customer.objects.filter(last_name="Weißgerber").exists()
         assert {name for name, _, _ in get_participants()} == {"Deleted"}
+
+    def test_erased_customer_is_not_restored_by_a_booking_that_staff_deleted(self, account):
+        Trip.objects.get(booking_number="BW-28103").delete()
+        Customer.objects.filter(customer_number="C-1001").update(account=account)
+        erase_account(account)
+
+        import_text()
+
+        assert not Customer.objects.filter(last_name="Weißgerber").exists()
+
+    def test_tour_whose_code_staff_changed_is_not_duplicated(self):
+        Tour.objects.filter(code="TUS-2809").update(code="TUS-A")
+
+        import_text()
+
+        assert Tour.objects.count() == 2
+
+    def test_participant_whose_name_staff_corrected_is_not_duplicated(self):
+        Participant.objects.filter(seat="3B").update(name="Renate Weißgerber")
+
+        import_text(SAMPLE.replace("3B", "4B"))
+
+        assert get_participants()[1:] == [("Renate Weißgerber", "4B", False)]
+
+    def test_new_departure_time_is_on_the_date_to_which_staff_moved_the_tour(self):
+        Tour.objects.filter(code="TUS-2809").update(start_date="2028-09-20")
+
+        import_text(SAMPLE.replace("07:25", "07:40"))
+
+        assert Trip.objects.get(booking_number="BW-28102").departure_time == datetime.fromisoformat(
+            "2028-09-20T05:40Z"
+        )
+
+    def test_transferred_booking_is_no_longer_linked_to_its_former_holder(
+        self, account, api_client
+    ):
+        Trip.objects.get(booking_number="BW-28102").accesses.create(account=account)
+
+        import_text(SAMPLE.replace("C-1002", "C-1003"))
+
+        assert api_client.get("/api/v1/trips").json() == []

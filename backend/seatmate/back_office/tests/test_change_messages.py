@@ -8,7 +8,9 @@ from seatmate.back_office.change_messages.announcing import (
     announce_trip_changes,
 )
 from seatmate.back_office.tests.forms import submit_admin_form
+from seatmate.messaging.models import Message
 from seatmate.messaging.services import get_inbox
+from seatmate.messaging.tests.factories import send_message
 from seatmate.trips.models import MeetingPoint, Trip
 from seatmate.trips.tests.factories import MeetingPointFactory, TripFactory
 
@@ -108,3 +110,20 @@ def test_added_meeting_is_announced_only_if_it_is_today(account, trip, time, exp
         MeetingPointFactory(tour=trip.tour, time=datetime.fromisoformat(time))
 
     assert len(get_bodies(account)) == expected_count
+
+
+def test_cancellation_drops_the_bookings_scheduled_messages(trip):
+    send_message(trip=trip, due_at="2027-05-10T04:00Z")
+
+    change_trip(trip, is_cancelled=True)
+
+    assert not Message.objects.filter(sent_at=None).exists()
+
+
+def test_cancelled_booking_keeps_earlier_tour_messages_and_gets_no_later_ones(account, trip):
+    send_message(tour=trip.tour, body="Earlier")
+    Trip.objects.update(is_cancelled=True)
+
+    send_message(tour=trip.tour, body="Later")
+
+    assert get_bodies(account) == ["Earlier"]

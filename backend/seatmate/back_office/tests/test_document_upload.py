@@ -27,21 +27,21 @@ def test_file_is_attached_by_the_booking_number_in_its_name(trip, name):
     assert trip.documents.get().file.read() == PDF_CONTENT
 
 
-@pytest.mark.parametrize("name", ["BW-28101.pdf", "BW-281-0.pdf", "scan.pdf"])
+@pytest.mark.parametrize("name", ["BW-28101.pdf", "BW-281-0.pdf", "BW-2810-3.pdf", "scan.pdf"])
 def test_file_with_a_similar_or_no_number_is_reported(name):
-    assert upload_files(name).problems == [f"{name} has no known booking number in its name."]
+    assert upload_files(name).errors == [f"{name} has no known booking number in its name."]
 
 
 def test_file_that_names_two_bookings_is_reported():
     TripFactory(booking_number="BW-2811")
 
-    assert "names several bookings" in upload_files("BW-2810 BW-2811.pdf").problems[0]
+    assert "names several bookings" in upload_files("BW-2810 BW-2811.pdf").errors[0]
 
 
 def test_oversized_file_is_refused_by_name():
     report = upload_files("BW-2810.pdf", content=PDF_CONTENT + bytes(20_000_000))
 
-    assert report.problems == ["BW-2810.pdf is larger than 20 MB."]
+    assert report.errors == ["BW-2810.pdf is larger than 20 MB."]
 
 
 def test_second_upload_replaces_the_document(trip):

@@ -6,7 +6,7 @@ from django.core.files.uploadedfile import SimpleUploadedFile
 from django.utils import timezone
 from PIL import Image
 
-from seatmate.back_office.tests.forms import submit_admin_form
+from seatmate.back_office.tests.forms import read_admin_form, submit_admin_form
 from seatmate.checklists.tests.factories import assign_template
 from seatmate.tracking.models import VehiclePosition
 from seatmate.trips.tests.factories import (
@@ -54,7 +54,7 @@ def test_corrected_time_zone_keeps_the_meetings_clock_time(tour, save_tour):
     assert tour.meeting_points.get().time == datetime.fromisoformat("2027-05-11T13:30Z")
 
 
-def test_meeting_point_can_take_the_coachs_position(tour, save_tour):
+def test_meeting_point_can_take_the_vehicles_position(tour, save_tour):
     VehiclePosition.objects.create(
         vehicle=tour.vehicle, lat=51.5, lon=-0.1, recorded_at=timezone.now()
     )
@@ -110,3 +110,31 @@ def test_copy_takes_over_cover_checklist_and_itinerary(tour, save_tour):
         template,
         "Arrival",
     )
+
+
+def test_moving_the_tour_moves_its_meeting_points(tour, save_tour):
+    save_tour(NEW_MEETING)
+
+    save_tour({"start_date": "2027-05-12"})
+
+    assert tour.meeting_points.get().time == datetime.fromisoformat("2027-05-13T15:30Z")
+
+
+def test_stale_page_does_not_undo_a_cancellation(admin_client, tour, save_tour):
+    path = f"/admin/trips/tour/{tour.pk}/change/"
+    stale_form = read_admin_form(admin_client, path)
+    save_tour({"is_cancelled": "on"})
+
+    response = admin_client.post(path, {**stale_form, "title": "New title"})
+
+    tour.refresh_from_db()
+    assert (tour.is_cancelled, "changed while your page was open" in response.text) == (True, True)
+
+
+def test_itinerary_days_can_swap_their_numbers(tour, save_tour):
+    tour.itinerary_days.create(day_index=1, title="Arrival")
+    tour.itinerary_days.create(day_index=2, title="Castle")
+
+    save_tour({"itinerary_days-0-day_index": 2, "itinerary_days-1-day_index": 1})
+
+    assert [day.title for day in tour.itinerary_days.all()] == ["Castle", "Arrival"]

@@ -3,6 +3,7 @@ import uuid
 import pytest
 
 from seatmate.core.tests.responses import get_error
+from seatmate.customers.models import Customer
 
 REQUEST_ID = uuid.uuid4()
 PATH = "/api/v1/profile/change-requests"
@@ -66,3 +67,14 @@ def test_admin_shows_the_old_value_beside_the_escaped_new_one(api_client, admin_
     post_change(api_client, city="<b>Leipzig")
 
     assert "Dresden → <strong>&lt;b&gt;Leipzig" in admin_client.get(ADMIN_PATH).text
+
+
+def test_request_of_an_account_that_lost_its_record_is_not_applied(
+    api_client, admin_client, account
+):
+    post_change(api_client, city="Leipzig")
+    account.customers.clear()
+
+    admin_client.post(ADMIN_PATH, {"action": "apply_selected", "_selected_action": REQUEST_ID})
+
+    assert Customer.objects.get().city == "Dresden"

@@ -22,7 +22,8 @@ def post_report(api_client, trip, run_commit_hooks):
 
 
 def test_office_and_guide_are_mailed(post_report, trip, mailoutbox):
-    trip.tour.guide = Guide.objects.create(account=AccountFactory(email="guide@example.com"))
+    guide_account = AccountFactory(email="guide@example.com", is_staff=True)
+    trip.tour.guide = Guide.objects.create(account=guide_account)
     trip.tour.save()
 
     post_report()

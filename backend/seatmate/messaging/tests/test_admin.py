@@ -1,7 +1,7 @@
 from datetime import datetime
 
+from seatmate.messaging.delivery_status import list_recipients
 from seatmate.messaging.models import Message
-from seatmate.messaging.reach import list_recipients
 from seatmate.messaging.tests.factories import send_message
 from seatmate.trips.tests.factories import TourFactory, TripAccessFactory, TripFactory
 

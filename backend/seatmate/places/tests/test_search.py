@@ -22,6 +22,7 @@ def search_names(client, query):
         ("sc", "Schloss Vaduz"),
         ("vaduz schlo", "Schloss Vaduz"),
         ("grueneck", "Grüneck"),
+        ("kunstmuseum vaduz", "Kunstmuseum"),
         ("gruneck", "Grüneck"),
         ("musee oceanographique", "Musée Océanographique"),
         ("casino de monte-carlo", "Casino de Monte Carlo"),

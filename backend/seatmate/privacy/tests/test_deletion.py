@@ -17,7 +17,7 @@ from seatmate.journal.tests.factories import JournalEntryFactory, create_photo
 from seatmate.messaging.tests.factories import send_message
 from seatmate.offers.tests.factories import OfferFactory
 from seatmate.places.models import Poi
-from seatmate.privacy.erasure import MODELS_ERASED_BY_CONTENT, RULES
+from seatmate.privacy.erasure import RULES
 from seatmate.trips.tests.factories import (
     DocumentFactory,
     ParticipantFactory,
@@ -120,7 +120,7 @@ def find_rows_with_personal_values():
 def test_every_model_has_a_deletion_rule_or_no_traveller_data():
     model_labels = {model._meta.label for model in apps.get_models()}
 
-    assert model_labels == {*RULES, *MODELS_ERASED_BY_CONTENT, *MODELS_WITHOUT_TRAVELLER_DATA}
+    assert model_labels == {*RULES, "admin.LogEntry", *MODELS_WITHOUT_TRAVELLER_DATA}
 
 
 def test_no_table_holds_personal_data_after_deletion(personal_data, run_admin_action):

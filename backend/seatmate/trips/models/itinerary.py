@@ -22,7 +22,11 @@ class ItineraryDay(models.Model):
         verbose_name = "programme day"
         ordering = ["day_index"]
         constraints = [
-            models.UniqueConstraint(fields=["tour", "day_index"], name="unique_itinerary_day")
+            models.UniqueConstraint(
+                fields=["tour", "day_index"],
+                name="unique_itinerary_day",
+                deferrable=models.Deferrable.DEFERRED,
+            )
         ]
 
     def __str__(self) -> str:

@@ -1,5 +1,5 @@
 import secrets
-from datetime import date
+from datetime import date, datetime
 from functools import cache
 from zoneinfo import ZoneInfo, available_timezones
 
@@ -136,8 +136,13 @@ class MeetingPoint(UuidModel):
 
     def get_inline_title(self) -> str:
         """The heading of the collapsed row in the admin."""
-        return f"{self.time.astimezone(ZoneInfo(self.effective_timezone)):%a %d %b, %H:%M} · {self}"
+        return f"{self.local_time:%a %d %b, %H:%M} · {self}"
 
     @property
     def effective_timezone(self) -> str:
         return self.timezone or self.tour.destination_timezone
+
+    @property
+    def local_time(self) -> datetime:
+        """Adding days to this value keeps the clock time across a daylight saving change."""
+        return self.time.astimezone(ZoneInfo(self.effective_timezone))

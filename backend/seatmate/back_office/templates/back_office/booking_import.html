@@ -12,7 +12,7 @@
     <input class="file-input" type="file" name="file" accept=".csv,.txt,.xlsx" aria-label="Booking file" required>
     <span class="htmx-indicator">Checking the file…</span>
     <div id="preview" aria-live="polite">
-      {% include "back_office/text_list.html" with heading="Nothing was imported" lines=problems is_urgent=True %}
+      {% include "back_office/text_list.html" with heading="Nothing was imported" lines=errors is_urgent=True %}
       {% if summary %}
         {% include "back_office/text_list.html" with heading="What the import will do" lines=summary.lines %}
         <h2 class="section-title">Check that names and dates read correctly</h2>

@@ -10,6 +10,6 @@
     {% for field in form %}{% include "unfold/helpers/field.html" %}{% endfor %}
     <div class="button-row"><button>Upload</button></div>
   </form>
-  {% include "back_office/text_list.html" with heading="Not attached" lines=report.problems is_urgent=True %}
+  {% include "back_office/text_list.html" with heading="Not attached" lines=report.errors is_urgent=True %}
   {% include "back_office/text_list.html" with heading="Attached" lines=report.attached %}
 {% endblock %}
