@@ -36,7 +36,7 @@ test('a traveller opens the voucher of a booking that the office imported', asyn
   await phone.fillField('Booking number', 'BW-28102');
   await phone.fillField('Surname', 'van der Berg');
   await phone.pressControl('Link booking');
-  await phone.pressControl('No, I am travelling along');
+  await phone.pressControl('No, someone else booked');
   await phone.pressControl(/Tuscan hill towns.*Rosenheim/);
   await phone.pressControl(/Documents/);
   await phone.pressControl(/Hotel voucher/);

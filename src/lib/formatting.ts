@@ -41,6 +41,14 @@ export function formatDateRange(
   return `${isSameMonth ? startText.split(/\s/)[0] : startText} – ${endText}`;
 }
 
+export function formatDateRangeWithYear(
+  start: CalendarDate,
+  end: CalendarDate,
+  language: Language,
+): string {
+  return `${formatDateRange(start, end, language)} ${end.slice(0, 4)}`;
+}
+
 /** The 24-hour time that a clock in `timeZone` shows at the ISO 8601 `instant`. */
 export function formatTime(instant: string, timeZone: string): string {
   const options = { timeZone, hour: '2-digit', minute: '2-digit', hourCycle: 'h23' } as const;

@@ -90,6 +90,10 @@ export function isRunningLate(
   if (distanceMeters === undefined) {
     return remainingMs <= 0;
   }
+  // A traveller who is far from a past meeting point has left it on the coach.
+  if (hasMeetingPassed(meeting, now) && distanceMeters > MAX_WALKING_METERS) {
+    return false;
+  }
   // Nobody walks farther than MAX_WALKING_METERS, so a longer way does not warn any earlier.
   const walkingMs = getWalkingMinutes(Math.min(distanceMeters, MAX_WALKING_METERS)) * MINUTE_MS;
   return distanceMeters > ARRIVAL_RADIUS_METERS && walkingMs > remainingMs;

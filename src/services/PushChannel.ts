@@ -14,6 +14,8 @@ export interface PushChannelDependencies {
   getInstallationId(): string;
   /** Null until the account's inbox has been fetched once on this phone. */
   getInbox(): Message[] | null;
+  /** The server's time at the last fetch of the inbox, in milliseconds. */
+  getInboxCheckTime(): number;
   /** Calls `listener` at least on each change of the inbox. */
   subscribeToInbox(listener: () => void): Unsubscribe;
 }

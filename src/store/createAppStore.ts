@@ -53,6 +53,10 @@ function createStoreContext(services: Services, getStore: () => ReduxStore): Sto
     notifications: services.notifications,
     getInstallationId: () => getStore().getState().session.installationId,
     getInbox: () => getStore().getState().messages.data,
+    getInboxCheckTime() {
+      const { messages, network } = getStore().getState();
+      return (messages.checkedAt ?? 0) + network.clockOffsetMs;
+    },
     subscribeToInbox: listener => getStore().subscribe(listener),
   });
   return { services, client, pushChannel, tokenStore, storageWriter };

@@ -6,7 +6,6 @@ const sharedColors = {
   onImage: '#ffffff',
   imageScrim: 'rgba(6, 20, 15, 0.66)',
   backdrop: 'rgba(0, 0, 0, 0.5)',
-  viewerBackground: '#000000',
   poi: '#b26a00',
   userLocation: '#2168e0',
   userLocationAccuracy: 'rgba(33, 104, 224, 0.2)',
@@ -59,7 +58,6 @@ export const tones = {
   tonal: { background: 'primaryContainer', foreground: 'primaryText' },
   neutral: { background: 'surfaceVariant', foreground: 'textSecondary' },
   surface: { background: 'surface', foreground: 'text' },
-  inverse: { background: 'text', foreground: 'surface' },
   warning: { background: 'warningContainer', foreground: 'warningText' },
   danger: { background: 'dangerContainer', foreground: 'dangerText' },
 } as const satisfies Record<string, { background: ColorName; foreground: ColorName }>;

@@ -10,7 +10,7 @@ import { Touchable } from '../Touchable';
 export interface ButtonProps {
   label: string;
   onPress(): void;
-  variant?: 'primary' | 'tonal' | 'surface' | 'danger' | 'text';
+  variant?: 'primary' | 'tonal' | 'danger' | 'text';
   size?: 'regular' | 'small';
   icon?: IconName;
   isLoading?: boolean;

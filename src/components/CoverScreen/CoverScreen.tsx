@@ -1,5 +1,6 @@
-import { type ReactNode, useState } from 'react';
+import { cloneElement, type ReactNode, useState } from 'react';
 import { ScrollView, type ScrollViewProps, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '../../theme/theme';
 import { ScreenHeader } from '../ScreenHeader';
@@ -15,8 +16,9 @@ export interface CoverScreenProps extends Pick<ScrollViewProps, 'children' | 're
 }
 
 /** A screen that starts with a picture. Its header floats there, and turns solid on scrolling. */
-export function CoverScreen({ title, tripId, footer, ...scrollProps }: CoverScreenProps) {
+export function CoverScreen({ title, tripId, footer, refreshControl, children }: CoverScreenProps) {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
   const [isScrolled, setIsScrolled] = useState(false);
   return (
     <View style={styles.screen}>
@@ -29,8 +31,11 @@ export function CoverScreen({ title, tripId, footer, ...scrollProps }: CoverScre
       <ScrollView
         scrollEventThrottle={32}
         onScroll={event => setIsScrolled(event.nativeEvent.contentOffset.y > SOLID_HEADER_OFFSET)}
-        {...scrollProps}
-      />
+        refreshControl={
+          refreshControl && cloneElement(refreshControl, { progressViewOffset: insets.top })
+        }>
+        {children}
+      </ScrollView>
       {footer}
     </View>
   );

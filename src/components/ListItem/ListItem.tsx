@@ -20,6 +20,8 @@ export interface ListItemProps {
   action?: ReactNode;
   /** Further content below the subtitle. */
   children?: ReactNode;
+  /** Makes the row a radio button. */
+  isSelected?: boolean;
   onPress?(): void;
 }
 
@@ -31,6 +33,7 @@ export function ListItem({
   icon,
   action,
   children,
+  isSelected,
   onPress,
 }: ListItemProps) {
   const isNarrow = useIsNarrow();
@@ -57,7 +60,11 @@ export function ListItem({
   return (
     <View style={!isNarrow && styles.row}>
       {onPress ? (
-        <Touchable onPress={() => onPress()} style={contentStyle}>
+        <Touchable
+          role={isSelected === undefined ? 'button' : 'radio'}
+          aria-checked={isSelected}
+          onPress={() => onPress()}
+          style={contentStyle}>
           {content}
         </Touchable>
       ) : (

@@ -4,12 +4,12 @@ import { KeyboardAvoidingView } from 'react-native';
 import { createThemedStyles } from '../../theme/theme';
 import { ScreenHeader, type ScreenHeaderProps } from '../ScreenHeader';
 
-export interface ScreenProps extends ScreenHeaderProps {
+export interface ScreenLayoutProps extends ScreenHeaderProps {
   /** Usually one scroll view or list, styled with `useContentStyle`. */
   children: ReactNode;
 }
 
-export function Screen({ children, ...headerProps }: ScreenProps) {
+export function Screen({ children, ...headerProps }: ScreenLayoutProps) {
   const styles = useStyles();
   return (
     // Android needs the padding too: an edge-to-edge window is not resized for the keyboard.

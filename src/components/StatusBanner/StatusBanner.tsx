@@ -1,6 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectIsOnline } from '../../store/network/slice';
 import { selectIsSignedIn } from '../../store/session/selectors';
@@ -20,11 +21,12 @@ export function StatusBanner({ offlineDetail }: StatusBannerProps) {
   const navigation = useNavigation();
   const isOnline = useAppSelector(selectIsOnline);
   const hasWriteFailed = useAppSelector(state => state.persistence.writeStatus === 'failed');
-  const waitingCount = useAppSelector(state => (isOnline ? 0 : selectUnsentCount(state)));
+  const unsentCount = useAppSelector(state => (isOnline ? 0 : selectUnsentCount(state)));
   const rejectedCount = useAppSelector(state =>
     selectIsSignedIn(state) ? selectRejectedOperations(state).length : 0,
   );
   const maxFontScale = maxFontScales.header;
+  useAnnouncement(useIsFocused() && !isOnline ? t('common.offline') : undefined);
 
   if (hasWriteFailed) {
     return (
@@ -38,6 +40,7 @@ export function StatusBanner({ offlineDetail }: StatusBannerProps) {
     );
   }
   if (!isOnline) {
+    const waitingCount = unsentCount - rejectedCount;
     const waitingDetail =
       waitingCount > 0 ? t('sync.waitingCount', { count: waitingCount }) : undefined;
     return (

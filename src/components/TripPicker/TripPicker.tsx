@@ -23,12 +23,13 @@ export function TripPicker({ trips, selectedTripId, onSelect, onClose }: TripPic
 
   return (
     <Sheet title={t('trips.chooseTrip')} onClose={onClose}>
-      <View>
+      <View role="radiogroup">
         {trips.map((trip, index) => (
           <CardRow key={trip.id} index={index} rowCount={trips.length}>
             <TripListItem
               trip={trip}
               icon={trip.id === selectedTripId ? 'radiobox-marked' : 'radiobox-blank'}
+              isSelected={trip.id === selectedTripId}
               onPress={() => selectTrip(trip.id)}
             />
           </CardRow>

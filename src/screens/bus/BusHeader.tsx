@@ -9,7 +9,7 @@ import { StatusBanner } from '../../components/StatusBanner';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useAppSelector } from '../../hooks/useStore';
-import { DAY_MS } from '../../lib/calendar';
+import { DAY_MS, getDeviceDate } from '../../lib/calendar';
 import { formatDeviceTime } from '../../lib/formatting';
 import { createThemedStyles } from '../../theme/theme';
 import { maxFontScales, radii, sizes, spacing } from '../../theme/tokens';
@@ -25,13 +25,13 @@ export function BusHeader({ trip, now, onChooseTrip }: BusHeaderProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const checkedAt = useAppSelector(state => state.trips.checkedAt) ?? now;
-  const count = Math.floor((now - checkedAt) / DAY_MS);
+  const dayCount = (Date.parse(getDeviceDate(now)) - Date.parse(getDeviceDate(checkedAt))) / DAY_MS;
   return (
     <View pointerEvents="box-none" style={[styles.header, { paddingTop: insets.top + spacing.md }]}>
       <StatusBanner
         offlineDetail={
-          count > 0
-            ? t('bus.checkedDaysAgo', { count })
+          dayCount > 0
+            ? t('bus.checkedDaysAgo', { count: dayCount })
             : t('bus.checkedAt', { time: formatDeviceTime(checkedAt) })
         }
       />

@@ -14,19 +14,19 @@ import type { MapMarker, MapViewProps } from '../../services/mapView';
 import { useTheme } from '../../theme/theme';
 import { spacing } from '../../theme/tokens';
 import { formatBusAge } from './formatBusAge';
-import type { BusScene } from './useBusScene';
+import type { BusViewModel } from './useBusViewModel';
 import { UserLocationDot } from './UserLocationDot';
 
 const MAX_FITTED_BUS_METERS = 30_000;
 
 interface BusMapProps {
-  scene: BusScene;
+  viewModel: BusViewModel;
   MapView: ComponentType<MapViewProps>;
   insets: { top: number; bottom: number };
 }
 
 /** Distant points are left out, because fitting them would make the streets unreadable. */
-function selectFitPoints({ trip, target, location, bus, pois, hotel }: BusScene): Coordinates[] {
+function getFitPoints({ trip, target, location, bus, pois, hotel }: BusViewModel): Coordinates[] {
   const center =
     target ?? hotel ?? bus.coordinates ?? pois[0] ?? location.position ?? trip.departurePoint;
   const keepIfWithin = (point: Coordinates | undefined, maxMeters: number) =>
@@ -66,13 +66,13 @@ function buildBusMarker(t: TFunction, bus: VisibleBus): MapMarker {
   };
 }
 
-export function BusMap({ scene, MapView, insets }: BusMapProps) {
-  const { trip, target, location, bus, pois, hotel } = scene;
+export function BusMap({ viewModel, MapView, insets }: BusMapProps) {
+  const { trip, target, location, bus, pois, hotel } = viewModel;
   const { t } = useTranslation();
   const { isDark } = useTheme();
   const navigation = useNavigation();
   const [recenterCount, setRecenterCount] = useState(0);
-  const fitPoints = selectFitPoints(scene);
+  const fitPoints = getFitPoints(viewModel);
 
   const markers: (MapMarker | undefined)[] = [
     ...pois.map(poi => ({

@@ -135,3 +135,28 @@ test('offline, the banner says when the data was last checked', async () => {
 
   expect(screen.getByRole('alert')).toHaveTextContent(/Offline · last checked \d\d:\d\d/);
 });
+
+test("the tab returns to the ongoing trip after another trip's places were viewed", async () => {
+  await openBus({ trips: [TRIP, buildUpcomingTrip()] });
+  await pressControl('Trips', 'tab');
+  await pressControl(/Golden Prague/);
+  await pressControl(/My places/);
+  await pressControl('Trips', 'tab');
+
+  await pressControl('Bus', 'tab');
+
+  expect(screen.getByText('590 m')).toBeOnTheScreen();
+});
+
+test('the call to the guide stays when a missed meeting gives way to the next', async () => {
+  const meetingPoints = [
+    buildMeetingPoint({ time: '2027-05-12T09:55:00Z' }),
+    buildMeetingPoint({ id: 'meeting-2', time: '2027-05-13T14:00:00Z' }),
+  ];
+
+  await openBus({
+    trips: [buildTrip({ guide: { name: 'Eva', phone: '+4989123456' }, meetingPoints })],
+  });
+
+  expect(screen.getByRole('button', { name: /Call Eva/ })).toBeOnTheScreen();
+});

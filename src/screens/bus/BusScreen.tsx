@@ -1,5 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
+import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NoTripScreen } from '../../components/NoTripScreen';
@@ -7,7 +8,7 @@ import { TripPicker } from '../../components/TripPicker';
 import { useNow } from '../../hooks/useNow';
 import { useAppSelector } from '../../hooks/useStore';
 import { isCurrentTrip, sortTripsByRelevance } from '../../lib/tripStatus';
-import type { ScreenProps } from '../../navigation/types';
+import type { ScreenProps, TabParams } from '../../navigation/types';
 import { selectTrips } from '../../store/trips/selectors';
 import { BusView } from './BusView';
 
@@ -20,6 +21,12 @@ export function BusScreen({ route }: ScreenProps<'Bus'>) {
   const trip =
     trips.find(({ id }) => id === route.params?.tripId) ??
     trips.find(candidate => isCurrentTrip(candidate, now));
+
+  // The tab opens the current trip, whichever trip was viewed last.
+  useEffect(() => {
+    const tabs = navigation.getParent<BottomTabNavigationProp<TabParams>>();
+    return tabs.addListener('tabPress', () => navigation.dispatch(CommonActions.replaceParams({})));
+  }, [navigation]);
 
   if (!trip) {
     return (

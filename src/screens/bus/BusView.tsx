@@ -19,7 +19,7 @@ import { PoiListHeader } from './PoiListHeader';
 import { PoiRow } from './PoiRow';
 import { SheetBackground, SheetHandle } from './SheetFrame';
 import { TonightsHotel } from './TonightsHotel';
-import { useBusScene } from './useBusScene';
+import { useBusViewModel } from './useBusViewModel';
 
 const COLLAPSED_CONTENT_HEIGHT = 330;
 const MAX_COLLAPSED_SHARE = 0.56;
@@ -37,7 +37,7 @@ export function BusView({ trip, sheetRequest, onChooseTrip }: BusViewProps) {
   const { height } = useSafeAreaFrame();
   const bottomInset = useBottomInset();
   const refreshControl = useRefreshControl(tripsResource, poiCollection);
-  const scene = useBusScene(trip);
+  const viewModel = useBusViewModel(trip);
   const sheetRef = useRef<BottomSheet>(null);
   const [headerHeight, setHeaderHeight] = useState(0);
   const collapsedHeight = Math.min(
@@ -49,14 +49,16 @@ export function BusView({ trip, sheetRequest, onChooseTrip }: BusViewProps) {
   useEffect(() => sheetRef.current?.snapToIndex(sheetIndex), [sheetIndex, sheetRequest]);
 
   const listProps = {
-    data: scene.pois,
-    renderItem: ({ item }: { item: Poi }) => <PoiRow poi={item} origin={scene.location.position} />,
+    data: viewModel.pois,
+    renderItem: ({ item }: { item: Poi }) => (
+      <PoiRow poi={item} origin={viewModel.location.position} />
+    ),
     contentContainerStyle: { paddingBottom: bottomInset + spacing.lg },
-    ListFooterComponent: scene.hotel && <TonightsHotel hotel={scene.hotel} />,
+    ListFooterComponent: viewModel.hotel && <TonightsHotel hotel={viewModel.hotel} />,
     ListHeaderComponent: (
       <>
-        <MeetingPanel scene={scene} />
-        <PoiListHeader tripId={trip.id} poiCount={scene.pois.length} />
+        <MeetingPanel viewModel={viewModel} />
+        <PoiListHeader tripId={trip.id} poiCount={viewModel.pois.length} />
       </>
     ),
   };
@@ -65,7 +67,7 @@ export function BusView({ trip, sheetRequest, onChooseTrip }: BusViewProps) {
     <View style={styles.screen}>
       {MapView && (
         <BusMap
-          scene={scene}
+          viewModel={viewModel}
           MapView={MapView}
           insets={{ top: headerHeight, bottom: collapsedHeight }}
         />
@@ -73,7 +75,7 @@ export function BusView({ trip, sheetRequest, onChooseTrip }: BusViewProps) {
       <View
         pointerEvents="box-none"
         onLayout={event => setHeaderHeight(event.nativeEvent.layout.height)}>
-        <BusHeader trip={trip} now={scene.now} onChooseTrip={onChooseTrip} />
+        <BusHeader trip={trip} now={viewModel.now} onChooseTrip={onChooseTrip} />
       </View>
       {MapView ? (
         <BottomSheet

@@ -4,18 +4,27 @@ import { Button } from '../../components/Button';
 import { useExternalApps } from '../../hooks/useExternalApps';
 import { getDistanceMeters } from '../../lib/coordinates';
 import { isRunningLate } from '../../lib/meetings';
-import type { BusScene } from './useBusScene';
+import type { BusViewModel } from './useBusViewModel';
 
 /** Offers a call to the guide once the traveller cannot reach the meeting point in time. */
-export function LateCallButton({ scene: { trip, target, location, now } }: { scene: BusScene }) {
+export function LateCallButton({ viewModel }: { viewModel: BusViewModel }) {
+  const { trip, target, alternativeTarget, location, now } = viewModel;
   const { t } = useTranslation();
   const { dialNumber } = useExternalApps();
   const { guide } = trip;
-  if (!guide?.phone || !target) {
+  if (!guide?.phone) {
     return null;
   }
-  const distanceMeters = location.position && getDistanceMeters(location.position, target);
-  return isRunningLate(target, distanceMeters, now) ? (
+  const isLate = [target, alternativeTarget].some(
+    meeting =>
+      meeting &&
+      isRunningLate(
+        meeting,
+        location.position && getDistanceMeters(location.position, meeting),
+        now,
+      ),
+  );
+  return isLate ? (
     <Button
       variant="danger"
       icon="phone"

@@ -13,11 +13,11 @@ import { formatBusAge } from './formatBusAge';
 import { LateCallButton } from './LateCallButton';
 import { LocationPrompt } from './LocationPrompt';
 import { MeetingSummary } from './MeetingSummary';
-import type { BusScene } from './useBusScene';
+import type { BusViewModel } from './useBusViewModel';
 import { WalkingDetails } from './WalkingDetails';
 
-export function MeetingPanel({ scene }: { scene: BusScene }) {
-  const { target, alternativeTarget, location, bus, now } = scene;
+export function MeetingPanel({ viewModel }: { viewModel: BusViewModel }) {
+  const { target, alternativeTarget, location, bus, now } = viewModel;
   const { t } = useTranslation();
   const { openDirections } = useExternalApps();
   const busColor = bus.status === 'outdated' ? 'warningText' : 'textSecondary';
@@ -31,7 +31,7 @@ export function MeetingPanel({ scene }: { scene: BusScene }) {
           label={t(hasMeetingPassed(alternativeTarget, now) ? 'bus.showPassed' : 'bus.showNext', {
             time: formatTime(alternativeTarget.time, alternativeTarget.timezone),
           })}
-          onPress={() => scene.selectTarget(alternativeTarget.id)}
+          onPress={() => viewModel.selectTarget(alternativeTarget.id)}
         />
       )}
       {target ? (
@@ -40,7 +40,7 @@ export function MeetingPanel({ scene }: { scene: BusScene }) {
           {location.position && (
             <WalkingDetails origin={location.position} meeting={target} now={now} />
           )}
-          <LateCallButton scene={scene} />
+          <LateCallButton viewModel={viewModel} />
           <LocationPrompt state={location} />
           <Button
             icon="navigation-variant"
@@ -54,7 +54,7 @@ export function MeetingPanel({ scene }: { scene: BusScene }) {
             {t('bus.noMeetingTitle')}
           </Text>
           <Text color="textSecondary">
-            {t(isCurrentTrip(scene.trip, now) ? 'bus.noMeetingMessage' : 'bus.tripOverMessage')}
+            {t(isCurrentTrip(viewModel.trip, now) ? 'bus.noMeetingMessage' : 'bus.tripOverMessage')}
           </Text>
         </View>
       )}

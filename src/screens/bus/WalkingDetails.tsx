@@ -10,7 +10,7 @@ import {
   getWalkingMinutes,
 } from '../../lib/coordinates';
 import { formatTime } from '../../lib/formatting';
-import { getLeaveByTime, type Meeting } from '../../lib/meetings';
+import { getLeaveByTime, MAX_WALKING_METERS, type Meeting } from '../../lib/meetings';
 import { spacing } from '../../theme/tokens';
 
 interface WalkingDetailsProps {
@@ -31,11 +31,13 @@ export function WalkingDetails({ origin, meeting, now }: WalkingDetailsProps) {
         value={formatDistance(distanceMeters)}
         style={styles.value}
       />
-      <LabeledValue
-        label={t('bus.walk')}
-        value={formatDuration(getWalkingMinutes(distanceMeters))}
-        style={styles.value}
-      />
+      {distanceMeters <= MAX_WALKING_METERS && (
+        <LabeledValue
+          label={t('bus.walk')}
+          value={formatDuration(getWalkingMinutes(distanceMeters))}
+          style={styles.value}
+        />
+      )}
       {leaveBy !== null && (
         <LabeledValue
           label={t('bus.leaveBy')}

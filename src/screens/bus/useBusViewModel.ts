@@ -15,7 +15,7 @@ import { useBusStatus } from './useBusStatus';
 const CLOCK_INTERVAL_MS = 10_000;
 
 /** Everything that the map and the sheet of the Bus screen show. */
-export interface BusScene {
+export interface BusViewModel {
   trip: Trip;
   now: number;
   location: LocationState;
@@ -28,7 +28,7 @@ export interface BusScene {
   selectTarget(meetingId: string): void;
 }
 
-export function useBusScene(trip: Trip): BusScene {
+export function useBusViewModel(trip: Trip): BusViewModel {
   const now = useNow(CLOCK_INTERVAL_MS);
   const [selectedId, selectTarget] = useState<string>();
   const candidates =

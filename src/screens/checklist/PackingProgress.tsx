@@ -7,6 +7,7 @@ import { Card } from '../../components/Card';
 import { ProgressBar } from '../../components/ProgressBar';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useConfirmation } from '../../hooks/useConfirmation';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectPackingProgress } from '../../store/checklist/selectors';
@@ -26,6 +27,8 @@ export function PackingProgress({ tripId }: { tripId: string }) {
   const dispatch = useAppDispatch();
   const confirmAction = useConfirmation();
   const progress = useAppSelector(state => selectPackingProgress(state, tripId), shallowEqual);
+  const progressText = t('checklist.progress', progress);
+  useAnnouncement(progressText);
   const resetQuestion = {
     title: t('checklist.resetTitle'),
     message: t('checklist.resetMessage'),
@@ -34,8 +37,8 @@ export function PackingProgress({ tripId }: { tripId: string }) {
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
-        <Text variant="heading" aria-live="polite" style={styles.count}>
-          {t('checklist.progress', progress)}
+        <Text variant="heading" style={styles.count}>
+          {progressText}
         </Text>
         {progress.checked > 0 && (
           <Button

@@ -17,7 +17,7 @@ import {
   selectDocument,
   selectDocumentsDirectory,
   selectDownload,
-  selectSavedFileName,
+  selectReadableFileName,
 } from '../../store/documents/selectors';
 import { documentRequested, renderingFailed } from '../../store/documents/slice';
 import { spacing } from '../../theme/tokens';
@@ -27,7 +27,7 @@ function DocumentContent({ document }: { document: TripDocument }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const directory = useAppSelector(selectDocumentsDirectory);
-  const fileName = useAppSelector(state => selectSavedFileName(state, document));
+  const fileName = useAppSelector(state => selectReadableFileName(state, document));
   const download = useAppSelector(state => selectDownload(state, document.id));
 
   useEffect(() => {

@@ -9,13 +9,17 @@ import { selectSavedDocumentCount } from '../../store/documents/selectors';
 export function DocumentsTile({ trip }: { trip: Trip }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const saved = useAppSelector(state => selectSavedDocumentCount(state, trip));
-  const total = trip.documents.length;
+  const savedCount = useAppSelector(state => selectSavedDocumentCount(state, trip));
+  const documentCount = trip.documents.length;
   return (
     <SectionTile
       icon="file-document-outline"
       title={t('documents.title')}
-      summary={total > 0 ? t('documents.savedCount', { saved, total }) : t('documents.none')}
+      summary={
+        documentCount > 0
+          ? t('documents.savedCount', { saved: savedCount, total: documentCount })
+          : t('documents.none')
+      }
       onPress={() => navigation.navigate('Documents', { tripId: trip.id })}
     />
   );

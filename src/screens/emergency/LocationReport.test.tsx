@@ -70,14 +70,36 @@ describe('when every attempt fails', () => {
     await advanceScreenTime(14_000);
   });
 
-  test('the same report is retried three times, and not after a later reconnection', async () => {
+  test('the same report is retried three times', () => {
+    expect(getSentReports()).toEqual(Array(4).fill(getSentReports()[0]));
+  });
+
+  test('a later reconnection sends nothing', async () => {
     await act(() => device.setOnline(false));
     await act(() => device.setOnline(true));
 
-    expect(getSentReports()).toEqual(Array(4).fill(getSentReports()[0]));
+    expect(getSentReports()).toHaveLength(4);
   });
 
   test('the receipt tells the traveller to call', () => {
     expect(screen.getByText('Please call, and say where you are.')).toBeOnTheScreen();
   });
+});
+
+test('a report is not sent after the app was suspended for an hour', async () => {
+  await act(() => device.setOnline(false));
+  await sendLocation();
+
+  jest.setSystemTime(Date.now() + 3_600_000);
+  await act(() => device.setOnline(true));
+
+  expect(getSentReports()).toEqual([]);
+});
+
+test('a report fails when the session expires', async () => {
+  server.endSessions();
+
+  await sendLocation();
+
+  expect(device.store.getState().emergency.status).toBe('failed');
 });

@@ -18,10 +18,14 @@ beforeEach(async () => {
   await pressControl(/Help/);
 });
 
-test("offline search ignores case and accents, within the phone's language", async () => {
+test('offline search ignores case and accents', async () => {
   await fillField('Search help', 'CAFE');
 
-  expect(screen.getByText(/^Article/)).toHaveTextContent('Article on places');
+  expect(screen.getByText(/^Article on/)).toHaveTextContent('Article on places');
+});
+
+test('articles in another language are not listed', () => {
+  expect(screen.queryByText('Article in German')).toBeNull();
 });
 
 test('an article opens offline', async () => {

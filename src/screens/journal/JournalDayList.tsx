@@ -44,7 +44,7 @@ export function JournalDayList({ trip, tripRow, exit }: JournalDayListProps) {
       ),
     shallowEqual,
   );
-  const written = useAppSelector(state => selectWrittenDayCount(state, trip.id));
+  const writtenDayCount = useAppSelector(state => selectWrittenDayCount(state, trip.id));
   const isLoaded = useAppSelector(state => selectHasFetchedList(state, journalCollection.name));
   const isDeletionRequested = useAppSelector(selectIsDeletionRequested);
   const isOpen = isJournalOpen(trip, now);
@@ -52,7 +52,7 @@ export function JournalDayList({ trip, tripRow, exit }: JournalDayListProps) {
   return (
     <Screen
       title={t('journal.title')}
-      subtitle={t('journal.dayCount', { written, count: dayIndexes.length })}
+      subtitle={t('journal.dayCount', { written: writtenDayCount, count: dayIndexes.length })}
       exit={exit}
       tripId={trip.id}>
       <FlatList
@@ -69,7 +69,7 @@ export function JournalDayList({ trip, tripRow, exit }: JournalDayListProps) {
         )}
         contentContainerStyle={contentStyle}
         refreshControl={refreshControl}
-        ListFooterComponent={written > 0 ? <BookCard tripId={trip.id} /> : null}
+        ListFooterComponent={writtenDayCount > 0 ? <BookCard tripId={trip.id} /> : null}
         ListHeaderComponent={
           <View style={styles.header}>
             <Card>{tripRow}</Card>

@@ -26,15 +26,15 @@ const SAVED_LABEL_DELAY_MS = 700;
 
 /** True once `text` is on the disk and typing has paused, so that the label does not flicker. */
 function useIsTextSaved(text: string): boolean {
-  const isStored = useAppSelector(state => state.persistence.writeStatus === 'saved');
+  const writeStatus = useAppSelector(state => state.persistence.writeStatus);
   const [settledText, setSettledText] = useState(text);
   useEffect(() => {
-    if (isStored) {
+    if (writeStatus === 'saved') {
       const timeoutId = setTimeout(() => setSettledText(text), SAVED_LABEL_DELAY_MS);
       return () => clearTimeout(timeoutId);
     }
-  }, [isStored, text]);
-  return text === settledText;
+  }, [writeStatus, text]);
+  return text === settledText && writeStatus !== 'failed';
 }
 
 export function JournalEntryScreen({ route }: ScreenProps<'JournalEntry'>) {

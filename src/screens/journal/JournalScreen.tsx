@@ -6,6 +6,7 @@ import { TripListItem } from '../../components/TripListItem';
 import { TripPicker } from '../../components/TripPicker';
 import { useNow } from '../../hooks/useNow';
 import { useAppSelector } from '../../hooks/useStore';
+import { isJournalOpen } from '../../lib/journal';
 import { sortTripsByRelevance } from '../../lib/tripStatus';
 import { selectTrips } from '../../store/trips/selectors';
 import { JournalDayList } from './JournalDayList';
@@ -13,10 +14,14 @@ import { JournalDayList } from './JournalDayList';
 /** The Journal tab, with a choice of trip. */
 export function JournalScreen() {
   const { t } = useTranslation();
-  const trips = sortTripsByRelevance(useAppSelector(selectTrips), useNow());
+  const now = useNow();
+  const trips = sortTripsByRelevance(useAppSelector(selectTrips), now);
   const [selectedTripId, setSelectedTripId] = useState<string>();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const trip = trips.find(({ id }) => id === selectedTripId) ?? trips[0];
+  const trip =
+    trips.find(({ id }) => id === selectedTripId) ??
+    trips.find(candidate => isJournalOpen(candidate, now)) ??
+    trips[0];
 
   if (!trip) {
     return (

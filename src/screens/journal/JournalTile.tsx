@@ -10,12 +10,12 @@ import { selectWrittenDayCount } from '../../store/journal/selectors';
 export function JournalTile({ trip }: { trip: Trip }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const written = useAppSelector(state => selectWrittenDayCount(state, trip.id));
+  const writtenDayCount = useAppSelector(state => selectWrittenDayCount(state, trip.id));
   return (
     <SectionTile
       icon="notebook-outline"
       title={t('journal.title')}
-      summary={t('journal.dayCount', { written, count: countTripDays(trip) })}
+      summary={t('journal.dayCount', { written: writtenDayCount, count: countTripDays(trip) })}
       onPress={() => navigation.navigate('TripJournal', { tripId: trip.id }, { pop: true })}
     />
   );

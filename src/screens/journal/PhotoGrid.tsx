@@ -55,8 +55,10 @@ export function PhotoGrid({ day, photos, isEditable }: PhotoGridProps) {
   async function addPhotosFrom(source: PhotoSource): Promise<void> {
     setActiveSource(source);
     try {
-      const count = await dispatch(addPhotos(day, source));
-      setErrorMessage(count > 0 ? t('journal.importFailed', { count }) : undefined);
+      const failureCount = await dispatch(addPhotos(day, source));
+      setErrorMessage(
+        failureCount > 0 ? t('journal.importFailed', { count: failureCount }) : undefined,
+      );
     } catch {
       setErrorMessage(t(`journal.pickerFailed.${source}`));
     }

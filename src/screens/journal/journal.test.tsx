@@ -148,3 +148,16 @@ test('a rejected entry is shown with its text and the reason', async () => {
   expect(screen.getByText('Keep this text')).toBeOnTheScreen();
   expect(screen.getByText('This day is no longer part of the trip.')).toBeOnTheScreen();
 });
+
+test('a reopened entry is not labelled as saved while writes fail', async () => {
+  await openJournal();
+  await pressControl(/Day 1/);
+  device.services.storage.isWritable = false;
+  await fillField('Your day', 'Unsaved');
+  await advanceScreenTime(1_000);
+  await pressControl('Done');
+
+  await pressControl(/Day 1/);
+
+  expect(screen.queryByText(/· saved/i)).toBeNull();
+});

@@ -46,7 +46,7 @@ test('a wrong date of birth is explained', async () => {
 });
 
 test('a fellow traveller is not asked again', async () => {
-  await pressControl('No, I am travelling along');
+  await pressControl('No, someone else booked');
 
   expect(screen.queryByText('Did you book this trip?')).toBeNull();
 });

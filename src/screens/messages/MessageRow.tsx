@@ -17,6 +17,7 @@ export function MessageRow({ message }: { message: InboxMessage }) {
   return (
     <Touchable
       aria-label={isRead ? title : t('messages.unreadLabel', { title })}
+      accessibilityHint={body}
       onPress={() => navigation.navigate('Message', { messageId: id })}
       style={styles.row}>
       <View style={[styles.dot, !isRead && styles.unreadDot]} />

@@ -11,6 +11,7 @@ import { IconButton } from '../../components/IconButton';
 import { ListItem } from '../../components/ListItem';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppDispatch } from '../../hooks/useStore';
 import { useSubmission } from '../../hooks/useSubmission';
 import { useTextRules } from '../../hooks/useTextRules';
@@ -27,6 +28,7 @@ export function EnquirySheet({ offerId, onClose }: { offerId: string; onClose():
   const dispatch = useAppDispatch();
   const buildRules = useTextRules();
   const [travellerCount, setTravellerCount] = useState(2);
+  useAnnouncement(`${t('offers.travellers')}: ${travellerCount}`);
   const form = useForm({ defaultValues: { note: '' } });
   const { submitForm } = useSubmission(form, ({ note }) => {
     dispatch(
@@ -58,9 +60,7 @@ export function EnquirySheet({ offerId, onClose }: { offerId: string; onClose():
                 label={t('offers.fewerTravellers')}
                 onPress={() => setTravellerCount(Math.max(1, travellerCount - 1))}
               />
-              <Text variant="heading" aria-live="polite">
-                {travellerCount}
-              </Text>
+              <Text variant="heading">{travellerCount}</Text>
               <IconButton
                 variant="tonal"
                 icon="plus"

@@ -9,12 +9,12 @@ import { MissingContentScreen } from '../../components/MissingContentScreen';
 import { Text } from '../../components/Text';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useAppSelector } from '../../hooks/useStore';
-import { formatDate, formatDateRange } from '../../lib/formatting';
+import { formatDate, formatDateRangeWithYear } from '../../lib/formatting';
 import type { ScreenProps } from '../../navigation/types';
 import { createThemedStyles } from '../../theme/theme';
 import { radii, spacing } from '../../theme/tokens';
 import { EnquiryFooter } from './EnquiryFooter';
-import { OfferPictures } from './OfferPictures';
+import { OfferImages } from './OfferImages';
 
 export function OfferDetailScreen({ route }: ScreenProps<'OfferDetail'>) {
   const { t } = useTranslation();
@@ -31,13 +31,11 @@ export function OfferDetailScreen({ route }: ScreenProps<'OfferDetail'>) {
     date: formatDate(offer.validTo, 'dayMonth', language),
   });
   const travelDates =
-    startDate && endDate
-      ? `${formatDateRange(startDate, endDate, language)} ${endDate.slice(0, 4)}`
-      : undefined;
+    startDate && endDate ? formatDateRangeWithYear(startDate, endDate, language) : undefined;
 
   return (
     <CoverScreen title={offer.title} footer={<EnquiryFooter offer={offer} />}>
-      <OfferPictures urls={offer.images} />
+      <OfferImages urls={offer.images} />
       <View style={styles.body}>
         <View>
           <Text variant="metadata" color="primaryText">

@@ -6,7 +6,7 @@ import { CoverImage } from '../../components/CoverImage';
 import { Pager } from '../../components/Pager';
 import { radii, spacing } from '../../theme/tokens';
 
-export function OfferPictures({ urls }: { urls: string[] }) {
+export function OfferImages({ urls }: { urls: string[] }) {
   const [pageIndex, setPageIndex] = useState(0);
   if (urls.length < 2) {
     return <CoverImage url={urls[0] ?? null} style={styles.picture} />;

@@ -46,7 +46,7 @@ test('an enquiry carries the number of travellers and the note', async () => {
 
 test.each([
   [true, 'Requested · we will get in touch'],
-  [false, 'Requested · it is sent once you are online'],
+  [false, 'Requested · it will be sent once you are online'],
 ])('with online=%s, the offer then says "%s"', async (isOnline, expectedText) => {
   const device = await openOffers();
   await act(() => device.setOnline(isOnline));

@@ -60,13 +60,14 @@ export function PlaceResults({
   if (search.status === 'searching') {
     return <Skeleton />;
   }
-  if (search.status !== 'succeeded') {
+  if (search.status === 'failed') {
     return (
       <EmptyState
         icon="cloud-off-outline"
         tone="warning"
         title={t('pois.searchFailedTitle')}
         message={t('pois.searchFailedMessage')}>
+        <Button icon="refresh" label={t('common.retry')} onPress={search.retrySearch} />
         {mapButton}
       </EmptyState>
     );

@@ -8,12 +8,12 @@ import { selectTripPois } from '../../store/pois/collection';
 export function PoisTile({ tripId }: { tripId: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const total = useAppSelector(state => selectTripPois(state, tripId).length);
+  const poiCount = useAppSelector(state => selectTripPois(state, tripId).length);
   return (
     <SectionTile
       icon="star-outline"
       title={t('pois.title')}
-      summary={t('pois.savedCount', { total })}
+      summary={t('pois.savedCount', { total: poiCount })}
       onPress={() =>
         navigation.navigate('BusTab', { screen: 'Bus', params: { tripId, isExpanded: true } })
       }

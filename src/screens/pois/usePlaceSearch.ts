@@ -9,18 +9,26 @@ import { findPlaces } from '../../store/pois/thunks';
 const DEBOUNCE_MS = 250;
 
 export type PlaceSearch =
-  { status: 'searching' | 'failed' } | { status: 'succeeded'; places: Place[] };
+  | { status: 'searching' }
+  | { status: 'failed'; retrySearch(): void }
+  | { status: 'succeeded'; places: Place[] };
 
 /** Keeps the previous results while the next query runs. */
 export function usePlaceSearch(query: string, origin: Coordinates): PlaceSearch {
   const dispatch = useAppDispatch();
   const isOnline = useAppSelector(selectIsOnline);
   const [search, setSearch] = useState<PlaceSearch>({ status: 'searching' });
+  const [retryCount, setRetryCount] = useState(0);
+
+  function retrySearch(): void {
+    setSearch({ status: 'searching' });
+    setRetryCount(retryCount + 1);
+  }
 
   const runSearch = useEffectEvent(async (signal: AbortSignal) => {
     const places = await dispatch(findPlaces(query, origin, signal)).catch(() => null);
     if (!signal.aborted) {
-      setSearch(places ? { status: 'succeeded', places } : { status: 'failed' });
+      setSearch(places ? { status: 'succeeded', places } : { status: 'failed', retrySearch });
     }
   });
 
@@ -31,7 +39,7 @@ export function usePlaceSearch(query: string, origin: Coordinates): PlaceSearch 
       clearTimeout(timeoutId);
       controller.abort();
     };
-  }, [query, isOnline]);
+  }, [query, isOnline, retryCount]);
 
   return search;
 }

@@ -14,6 +14,8 @@ import { useContentStyle } from '../../hooks/useContentStyle';
 import { useErrorText } from '../../hooks/useErrorText';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type syncTexts from '../../i18n/en/sync.json';
+import { removeRejectedPhoto } from '../../store/journal/thunks';
+import { photoUploadCollection } from '../../store/photos/collection';
 import { refreshRequested } from '../../store/refresh/slice';
 import { recordDiscarded, recordRequeued, syncRequested } from '../../store/sync/actions';
 import { type Operation, selectRejectedOperations } from '../../store/sync/selectors';
@@ -39,6 +41,9 @@ function RejectedChange({ collection, entry }: Operation) {
         confirmLabel: t('common.discard'),
       },
       () => {
+        if (collection === photoUploadCollection) {
+          dispatch(removeRejectedPhoto(reference.id));
+        }
         dispatch(recordDiscarded(reference));
         dispatch(refreshRequested([collection.name]));
       },

@@ -9,7 +9,7 @@ import { ImageCaption } from '../../components/ImageCaption';
 import { Text } from '../../components/Text';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useNow } from '../../hooks/useNow';
-import { formatDateRange } from '../../lib/formatting';
+import { formatDateRangeWithYear } from '../../lib/formatting';
 import { getTripStatus } from '../../lib/tripStatus';
 import { spacing } from '../../theme/tokens';
 
@@ -20,7 +20,7 @@ export function TripCover({ trip }: { trip: Trip }) {
   const language = useLanguage();
   const insets = useSafeAreaInsets();
   const status = getTripStatus(trip, useNow());
-  const dates = `${formatDateRange(trip.startDate, trip.endDate, language)} ${trip.endDate.slice(0, 4)}`;
+  const dates = formatDateRangeWithYear(trip.startDate, trip.endDate, language);
   return (
     <CoverImage url={trip.coverUrl}>
       <View style={{ height: insets.top + UNCOVERED_IMAGE_HEIGHT }} />

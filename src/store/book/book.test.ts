@@ -39,3 +39,12 @@ test('closing the screen ends the polling', async () => {
 
   expect(server.getRequests('GET /books/*')).toHaveLength(1);
 });
+
+test('one failed poll does not end the job', async () => {
+  await requestBook('rendering');
+
+  server.setNextHandler('GET /books/*', () => buildErrorResponse(503, 'unavailable'));
+  await advanceTime(3_000);
+
+  expect(store.getState().book.status).toBe('rendering');
+});

@@ -22,6 +22,7 @@ import { bookClosed, bookProgressed, bookRequested } from './slice';
 
 const POLL_INTERVAL_MS = 1_000;
 const MAX_POLL_COUNT = 180;
+const MAX_FAILED_POLL_COUNT = 5;
 const RENDERING_PROGRESS = 0.2;
 const DOWNLOAD_START_PROGRESS = 0.5;
 
@@ -43,12 +44,14 @@ function* renderBook(tripId: string): SagaGenerator<Book> {
   const { client } = yield* getStoreContext();
   yield* put(bookProgressed({ status: 'rendering', progress: RENDERING_PROGRESS }));
   const { id } = yield* call(postBook, client, { id: createUuid(), tripId });
+  let failureCount = 0;
   for (let pollCount = 0; pollCount < MAX_POLL_COUNT; pollCount++) {
-    const book = yield* call(fetchBook, client, id);
-    if (book.status === 'ready') {
+    const book = yield* call(() => fetchBook(client, id).catch(() => null));
+    failureCount = book ? 0 : failureCount + 1;
+    if (book?.status === 'ready') {
       return book;
     }
-    if (book.status === 'failed') {
+    if (book?.status === 'failed' || failureCount === MAX_FAILED_POLL_COUNT) {
       break;
     }
     yield* delay(POLL_INTERVAL_MS);

@@ -3,7 +3,8 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 export type BookState =
   | {
       status: 'syncing' | 'rendering' | 'downloading';
-      /** Of the whole job, from 0 to 1. */ progress: number;
+      /** Of the whole job, from 0 to 1. */
+      progress: number;
     }
   | { status: 'ready'; path: string }
   | { status: 'failed' };

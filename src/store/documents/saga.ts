@@ -23,6 +23,7 @@ import {
   selectDocuments,
   selectDocumentsDirectory,
   selectDownload,
+  selectReadableFileName,
   selectSavedFileName,
 } from './selectors';
 import {
@@ -31,7 +32,6 @@ import {
   downloadProgressed,
   downloadSucceeded,
   filesListed,
-  renderingFailed,
 } from './slice';
 
 const MAX_AUTOMATIC_DOWNLOAD_BYTES = 5_000_000;
@@ -89,7 +89,7 @@ function* downloadIfMissing(documentId: string): SagaGenerator<void> {
   const document = selectDocument(state, documentId);
   if (
     !document ||
-    selectSavedFileName(state, document) === getFileName(document) ||
+    selectReadableFileName(state, document) === getFileName(document) ||
     selectDownload(state, documentId)?.status === 'downloading'
   ) {
     return;
@@ -119,9 +119,6 @@ export function* watchDocuments(): SagaGenerator<void> {
   try {
     yield* scanDirectory(name => name.includes(PARTIAL_FILE_SUFFIX));
     yield* takeEvery(documentRequested, ({ payload: id }) => downloadIfMissing(id));
-    yield* takeEvery(renderingFailed, ({ payload: id }) =>
-      scanDirectory(name => name.startsWith(`${id}.`) && name.endsWith('.pdf')),
-    );
     while (true) {
       yield* take(tripRefreshes);
       yield* removeObsoleteFiles();

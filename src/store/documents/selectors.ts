@@ -29,6 +29,14 @@ export function selectSavedFileName(state: RootState, document: TripDocument): s
   );
 }
 
+export const selectReadableFileName = (
+  state: RootState,
+  document: TripDocument,
+): string | undefined =>
+  state.documents.unreadableIds.includes(document.id)
+    ? undefined
+    : selectSavedFileName(state, document);
+
 export const selectSavedDocumentCount = (state: RootState, trip: Trip): number =>
   trip.documents.filter(document => selectSavedFileName(state, document)).length;
 

@@ -7,9 +7,11 @@ interface DocumentsState {
   fileNames: string[] | null;
   /** By document id. */
   downloads: Record<string, Download>;
+  /** The viewer could not render these documents. Their files stay until they are replaced. */
+  unreadableIds: string[];
 }
 
-const initialState: DocumentsState = { fileNames: null, downloads: {} };
+const initialState: DocumentsState = { fileNames: null, downloads: {}, unreadableIds: [] };
 
 /** Downloads the document with this id, unless its current version is saved. */
 export const documentRequested = createAction<string>('documents/documentRequested');
@@ -26,13 +28,17 @@ const slice = createSlice({
     },
     downloadSucceeded(state, action: PayloadAction<string>) {
       delete state.downloads[action.payload];
+      state.unreadableIds = state.unreadableIds.filter(id => id !== action.payload);
     },
     downloadFailed(state, action: PayloadAction<string>) {
       state.downloads[action.payload] = { status: 'failed' };
+      // The saved file gets another attempt.
+      state.unreadableIds = state.unreadableIds.filter(id => id !== action.payload);
     },
     /** The viewer could not render the saved file of the document with this id. */
     renderingFailed(state, action: PayloadAction<string>) {
       state.downloads[action.payload] ??= { status: 'failed' };
+      state.unreadableIds.push(action.payload);
     },
   },
 });

@@ -26,6 +26,8 @@ import { reportConfirmed, reportFailed, reportRefreshed, reportRequested } from 
 
 const POSITION_TIMEOUT_MS = 10_000;
 const RETRY_DELAYS_MS = [2_000, 4_000, 8_000];
+// Timers stop while the app is suspended, so a retry could otherwise run hours later.
+const SEND_TIMEOUT_MS = 120_000;
 
 /** Resolves to undefined if the phone cannot or may not determine its position. */
 function readPosition(location: Location, signal: AbortSignal): Promise<Position | undefined> {
@@ -60,8 +62,12 @@ function* buildReport(tripId: string): SagaGenerator<EmergencyReportRequest> {
 
 function* sendReport({ payload }: ReturnType<typeof reportRequested>): SagaGenerator<void> {
   const { client } = yield* getStoreContext();
+  const deadline = Date.now() + SEND_TIMEOUT_MS;
   const request = yield* buildReport(payload.tripId);
   for (const retryDelayMs of [...RETRY_DELAYS_MS, null]) {
+    if (Date.now() > deadline) {
+      break;
+    }
     const report = yield* call(() => postEmergencyReport(client, request).catch(() => null));
     if (report) {
       yield* put(reportConfirmed(report));

@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { EmergencyReport } from '../../api/emergency';
+import { sessionExpired } from '../session/slice';
 
 /** Not stored: a report is sent now or not at all, because a late one would mislead the staff. */
 export type EmergencyState =
@@ -24,6 +25,10 @@ const slice = createSlice({
       }
     },
   },
+  extraReducers: builder =>
+    builder.addCase(sessionExpired, state =>
+      state.status === 'sending' ? { status: 'failed' } : state,
+    ),
 });
 
 export const { reportConfirmed, reportFailed, reportRefreshed, reportRequested } = slice.actions;

@@ -96,14 +96,21 @@ export function discardConflictCopy(day: JournalDay, copy: ConflictCopy): AppThu
   return updateEntry(day, entry => markCopiesResolved(entry, [copy]));
 }
 
-function importPhoto(day: JournalDay, uri: string): AppThunk<Promise<boolean>> {
+function importPhoto(
+  day: JournalDay,
+  uri: string,
+  accountDirectory: string,
+): AppThunk<Promise<boolean>> {
   return async (dispatch, getState, { services }) => {
     const key = createUuid();
     const fileName = getPhotoFileName(key, 'full');
-    const dimensions = await services.photos.importPhoto(
-      uri,
-      getPhotoPath(selectAccountDirectory(getState()), fileName),
-    );
+    const path = getPhotoPath(accountDirectory, fileName);
+    const dimensions = await services.photos.importPhoto(uri, path);
+    // The traveller may have signed out during the import.
+    if (selectAccountDirectory(getState()) !== accountDirectory) {
+      await services.files.removePath(path);
+      return false;
+    }
     dispatch(photoFilesFound([fileName]));
     const isAdded = dispatch(
       updateEntry(day, entry => ({ photos: [...entry.photos, { key, ...dimensions }] })),
@@ -119,10 +126,11 @@ function importPhoto(day: JournalDay, uri: string): AppThunk<Promise<boolean>> {
 export function addPhotos(day: JournalDay, source: PhotoSource): AppThunk<Promise<number>> {
   return async (dispatch, getState, { services }) => {
     const freeCount = MAX_PHOTO_COUNT - selectOrBuildEntry(getState(), day).photos.length;
+    const accountDirectory = selectAccountDirectory(getState());
     let failureCount = 0;
     // One at a time, because decoding several camera photos at once can exhaust the memory.
     for (const uri of await services.photos.pickPhotos(source, freeCount)) {
-      const isAdded = await dispatch(importPhoto(day, uri)).catch(() => false);
+      const isAdded = await dispatch(importPhoto(day, uri, accountDirectory)).catch(() => false);
       failureCount += isAdded ? 0 : 1;
     }
     return failureCount;
@@ -135,5 +143,15 @@ export function removePhoto(day: JournalDay, key: string): AppThunk<void> {
       updateEntry(day, entry => ({ photos: entry.photos.filter(photo => photo.key !== key) })),
     );
     dispatch(cancelUpload(key));
+  };
+}
+
+export function removeRejectedPhoto(key: string): AppThunk<void> {
+  return (dispatch, getState) => {
+    const entries = journalCollection.selectRecords(getState());
+    const entry = entries.find(({ photos }) => photos.some(photo => photo.key === key));
+    if (entry) {
+      dispatch(removePhoto(entry, key));
+    }
   };
 }

@@ -10,17 +10,20 @@ import {
 } from 'typed-redux-saga';
 
 import { checkHealth } from '../../api/health';
+import { getBackoffDelay } from '../../lib/backoff';
 import { getStoreContext } from '../context';
 import { watchEvents } from '../effects';
 import { connectionLost, connectionRestored, selectIsOnline } from './slice';
 
 const PROBE_INTERVAL_MS = 5_000;
+const STABLE_CONNECTION_MS = 60_000;
 
 /** Ends an outage that a request noticed and the system did not. */
-function* probeServer(): SagaGenerator<void> {
+function* probeServer(recentOutageCount: number): SagaGenerator<void> {
   const { client } = yield* getStoreContext();
   do {
-    yield* delay(PROBE_INTERVAL_MS);
+    // Each recovery refreshes everything, so a route that keeps failing needs a backoff.
+    yield* delay(Math.max(PROBE_INTERVAL_MS, getBackoffDelay(recentOutageCount)));
   } while (!(yield* call(checkHealth, client)));
   yield* put(connectionRestored());
 }
@@ -33,8 +36,12 @@ function* handleReachabilityChange(isReachable: boolean): SagaGenerator<void> {
 
 export function* watchNetwork(): SagaGenerator<void> {
   const { services } = yield* getStoreContext();
+  let recentOutageCount = 0;
+  let restoredAt = 0;
   yield* takeLeading(connectionLost, function* () {
-    yield* race([take(connectionRestored), call(probeServer)]);
+    recentOutageCount = Date.now() - restoredAt < STABLE_CONNECTION_MS ? recentOutageCount + 1 : 0;
+    yield* race([take(connectionRestored), call(probeServer, recentOutageCount)]);
+    restoredAt = Date.now();
   });
   yield* watchEvents(services.network.subscribe, handleReachabilityChange);
 }

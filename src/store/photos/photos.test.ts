@@ -2,7 +2,8 @@ import { FakeServer } from '../../../dev/testing/FakeServer';
 import { FakeTable } from '../../../dev/testing/FakeTable';
 import { advanceTime, createSignedInDevice } from '../../../dev/testing/TestDevice';
 import { selectJournalEntry } from '../journal/selectors';
-import { addPhotos, removePhoto } from '../journal/thunks';
+import { addPhotos, removePhoto, removeRejectedPhoto } from '../journal/thunks';
+import { signOut } from '../session/thunks';
 import { selectRejectedOperations } from '../sync/selectors';
 
 const DAY = { tripId: 'trip-1', dayIndex: 1 };
@@ -81,4 +82,37 @@ test('an entry takes at most ten photos', async () => {
   await pickPhotos();
 
   expect(getPhotoKeys()).toHaveLength(10);
+});
+
+test('discarding a rejected upload removes the photo from its entry', () => {
+  device.store.dispatch(removeRejectedPhoto(getPhotoKeys()[0]));
+
+  expect(getPhotoKeys()).toEqual([]);
+});
+
+test('an import that outlasts the sign-out does not reach the next account', async () => {
+  await device.setOnline(true);
+  device.services.photos.library.resizeImage = jpeg =>
+    new Promise(resolve => setTimeout(() => resolve({ jpeg, width: 1, height: 1 }), 30_000));
+  device.store.dispatch(addPhotos(DAY, 'library'));
+  await advanceTime();
+
+  await device.store.dispatch(signOut());
+  await device.signIn('bob@example.com');
+  await advanceTime(30_000);
+
+  expect(device.store.getState().photoUploads).toEqual({});
+});
+
+test('a gateway error on each upload slows the refreshes that follow it', async () => {
+  server.setHandler('POST /media', () => ({
+    status: 502,
+    headers: { 'content-type': 'text/html' },
+  }));
+
+  await device.setOnline(true);
+  await advanceTime(600_000);
+
+  // A refresh every 5 seconds would make 120 requests.
+  expect(server.getRequests('GET /trips').length).toBeLessThan(60);
 });

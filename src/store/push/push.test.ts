@@ -178,3 +178,33 @@ describe('reminders', () => {
     expect(getReminders()).toEqual([]);
   });
 });
+
+test('the earlier messages of a newly linked booking do not notify', async () => {
+  server.messages = [buildMessage({ sentAt: '2027-04-01T10:00:00Z' })];
+
+  await device.setForeground(true);
+
+  expect(getDisplayedTitles()).toEqual([]);
+});
+
+test('background fetch waits for its own refresh, not one that was already running', async () => {
+  server.delayResponses('GET /messages', 2_000);
+  await device.setForeground(true);
+  server.messages = [buildMessage()];
+
+  const titlesAtEnd = device.store.runSaga(runBackgroundSync).then(getDisplayedTitles);
+  await advanceTime(6_000);
+
+  expect(await titlesAtEnd).toEqual(['Dinner at seven']);
+});
+
+test("an expired session's notifications are removed when another account signs in", async () => {
+  await sendMessage();
+  server.endSessions();
+  await device.setForeground(true);
+
+  await device.signIn('bob@example.com');
+  await advanceTime();
+
+  expect(getDisplayedTitles()).toEqual([]);
+});

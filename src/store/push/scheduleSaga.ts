@@ -14,7 +14,7 @@ import { appForegrounded } from '../lifecycle/actions';
 import { keepAliveChanged } from '../live/slice';
 import type { RootState } from '../reducers';
 import { selectIsSignedIn } from '../session/selectors';
-import { sessionExpired, signedOut } from '../session/slice';
+import { sessionExpired, signedIn, signedOut } from '../session/slice';
 import { pushTurnedOff, pushTurnedOn } from '../settings/slice';
 import { isSuccessfulTripsRefresh } from '../trips/resource';
 import { selectTrips } from '../trips/selectors';
@@ -27,6 +27,7 @@ const isStateChange = isAnyOf(
   pushTurnedOn,
   pushTurnedOff,
   sessionExpired,
+  signedIn,
   signedOut,
 );
 const isTrigger = (action: Action) => isStateChange(action) || isSuccessfulTripsRefresh(action);
@@ -50,6 +51,7 @@ function buildNotification(
 export function* watchNotificationSchedule(): SagaGenerator<void> {
   const { locale, notifications } = (yield* getStoreContext()).services;
   let appliedSchedule: string | undefined;
+  let notifiedAccountId = yield* select((state: RootState) => state.session.accountId);
 
   function* updateSchedule(): SagaGenerator<void> {
     yield* put(permissionChecked(yield* call(() => notifications.hasPermission())));
@@ -74,9 +76,11 @@ export function* watchNotificationSchedule(): SagaGenerator<void> {
       keepAliveChanged(yield* call(() => notifications.setForegroundService(serviceText))),
     );
 
-    if (!state.session.accountId) {
+    if (state.session.accountId !== notifiedAccountId) {
       yield* call(() => notifications.removeDisplayedNotifications());
-    } else if (selectIsSignedIn(state) && selectIsPushActive(state) && !state.settings.pushToken) {
+      notifiedAccountId = state.session.accountId;
+    }
+    if (selectIsSignedIn(state) && selectIsPushActive(state) && !state.settings.pushToken) {
       yield* putThunk(turnPushOn());
     }
   }

@@ -1,5 +1,8 @@
-import { buildTrip } from '../../../dev/testing/builders';
+import { buildMessage, buildTrip } from '../../../dev/testing/builders';
 import { advanceTime, createSignedInDevice } from '../../../dev/testing/TestDevice';
+import { DAY_MS } from '../../lib/calendar';
+import { markMessageRead } from '../messages/receipts';
+import { selectUnreadCount } from '../messages/selectors';
 import { selectTrips } from '../trips/selectors';
 import { refreshRequested } from './slice';
 
@@ -38,4 +41,18 @@ test('a refresh is repeated after an outage that the system did not report', asy
   await advanceTime(5_000);
 
   expect(selectTrips(store.getState())).toEqual([]);
+});
+
+test('a message stays read through two days offline', async () => {
+  const device = await createSignedInDevice();
+  device.server.messages = [buildMessage()];
+  await device.setForeground(true);
+  device.store.dispatch(markMessageRead('message-1'));
+  await device.setForeground(false);
+  await device.setOnline(false);
+
+  jest.setSystemTime(Date.now() + 2 * DAY_MS);
+  await device.setForeground(true);
+
+  expect(selectUnreadCount(device.store.getState())).toBe(0);
 });

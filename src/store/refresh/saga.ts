@@ -5,7 +5,7 @@ import { actionChannel, call, fork, put, type SagaGenerator, take } from 'typed-
 import { appForegrounded } from '../lifecycle/actions';
 import { connectionRestored } from '../network/slice';
 import { tripAccessChanged } from '../trips/actions';
-import { refreshFinished, refreshRequested } from './slice';
+import { refreshFinished, refreshRequested, type RefreshStatus } from './slice';
 
 /** Server data of which the store holds a copy. */
 export interface Resource {
@@ -14,12 +14,12 @@ export interface Resource {
   fetchLatest(): SagaGenerator<void>;
 }
 
-export function* refreshResource({ name, fetchLatest }: Resource): SagaGenerator<void> {
+function* refreshResource({ fetchLatest }: Resource): SagaGenerator<RefreshStatus> {
   try {
     yield* call(fetchLatest);
-    yield* put(refreshFinished({ name, status: 'succeeded' }));
+    return 'succeeded';
   } catch {
-    yield* put(refreshFinished({ name, status: 'failed' }));
+    return 'failed';
   }
 }
 
@@ -27,11 +27,15 @@ export function* refreshResource({ name, fetchLatest }: Resource): SagaGenerator
 function* handleRefreshRequests(resource: Resource): SagaGenerator<void> {
   const isRequest = (action: Action) =>
     refreshRequested.match(action) && action.payload.includes(resource.name);
-  const requests = yield* actionChannel(isRequest, buffers.sliding(1));
+  const buffer = buffers.sliding<Action>(1);
+  const requests = yield* actionChannel(isRequest, buffer);
   try {
     while (true) {
       yield* take(requests);
-      yield* call(refreshResource, resource);
+      const status = yield* call(refreshResource, resource);
+      yield* put(
+        refreshFinished({ name: resource.name, status, hasQueuedRequest: !buffer.isEmpty() }),
+      );
     }
   } finally {
     requests.close();

@@ -4,6 +4,12 @@ import type { RootState } from '../reducers';
 
 export type RefreshStatus = 'loading' | 'succeeded' | 'failed';
 
+interface RefreshResult {
+  name: string;
+  status: RefreshStatus;
+  hasQueuedRequest: boolean;
+}
+
 /** By resource name. */
 const initialState: Record<string, RefreshStatus> = {};
 
@@ -17,8 +23,8 @@ const slice = createSlice({
         state[name] = 'loading';
       }
     },
-    refreshFinished(state, { payload }: PayloadAction<{ name: string; status: RefreshStatus }>) {
-      state[payload.name] = payload.status;
+    refreshFinished(state, { payload }: PayloadAction<RefreshResult>) {
+      state[payload.name] = payload.hasQueuedRequest ? 'loading' : payload.status;
     },
   },
 });

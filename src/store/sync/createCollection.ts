@@ -2,6 +2,7 @@ import { createSelector, type Reducer } from '@reduxjs/toolkit';
 import { call, put, type SagaGenerator, select } from 'typed-redux-saga';
 
 import { getStoreContext } from '../context';
+import type { ResourceState } from '../refresh/createResource';
 import { recordsFetched } from './actions';
 import { entriesReducer } from './entriesReducer';
 import type { ListVersions } from './listVersions';
@@ -13,6 +14,9 @@ function listProtectedIds(entriesAtRequest: SyncEntries, entries: SyncEntries): 
     id => entries[id]?.status !== 'synced' || entries[id] !== entriesAtRequest[id],
   );
 }
+
+const selectLastRefreshTime = (state: { trips: ResourceState<unknown> }): number =>
+  state.trips.checkedAt ?? 0;
 
 /** Declares records that the traveller edits offline and that the sync queue sends. */
 export function createCollection<Value extends SyncRecord>(
@@ -51,7 +55,8 @@ export function createCollection<Value extends SyncRecord>(
           records: list.data,
           protectedIds,
           etag: list.etag,
-          now: Date.now(),
+          // Without a list, a sent entry must outlast the offline copy that lacks its change.
+          now: options.fetchRecords ? Date.now() : yield* select(selectLastRefreshTime),
         }),
       );
     }

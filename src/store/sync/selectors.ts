@@ -18,7 +18,7 @@ function compareSendOrder({ entry: first }: Operation, { entry: second }: Operat
 }
 
 /** The pending and the rejected operations, in the order of sending. */
-export const selectUnsentOperations: (state: RootState) => Operation[] = createSelector(
+const selectUnsentOperations: (state: RootState) => Operation[] = createSelector(
   COLLECTIONS.map(collection => collection.selectEntries),
   (...entriesByCollection: SyncEntries[]) =>
     COLLECTIONS.flatMap((collection, index) =>
