@@ -13,7 +13,12 @@ DATABASE_URL = env.str("DATABASE_URL", default="postgres:///seatmate")
 DATABASES = build_database_settings(DATABASE_URL)
 MEDIA_ROOT = BASE_DIR / "media" / DATABASES["default"]["NAME"]
 
-CHANNEL_LAYERS = {"default": {"BACKEND": "dev.channel_layer.ThreadSafeInMemoryChannelLayer"}}
+CHANNEL_LAYERS = {
+    "default": {
+        "BACKEND": "dev.channel_layer.ThreadSafeInMemoryChannelLayer",
+        "CONFIG": {"group_expiry": 365 * 24 * 3600},
+    }
+}
 CELERY_TASK_ALWAYS_EAGER = True
 EMAIL_BACKEND = "django.core.mail.backends.console.EmailBackend"
 DEFAULT_FROM_EMAIL = "Bergwind Tours <app@bergwind.example>"

@@ -14,21 +14,19 @@ from channels.layers import channel_layers
 from django.core.serializers.json import DjangoJSONEncoder
 from django.db import transaction
 
+GROUP_NAME = "events"
+FRAMES_PER_MESSAGE = 1000
 SEND_TIMEOUT_SECONDS = 1
 
-
-def get_group_name(account_id: UUID) -> str:
-    return f"account.{account_id}"
+# The text of a WebSocket frame, or None to close the socket.
+Frame = str | None
 
 
 def publish_events(events: Iterable[tuple[UUID, Mapping[str, Any]]]) -> None:
     """Send each (account id, event) to that account's open sockets after commit."""
     send_after_commit(
         [
-            (
-                account_id,
-                {"type": "forward_event", "text": json.dumps(event, cls=DjangoJSONEncoder)},
-            )
+            (str(account_id), json.dumps(event, cls=DjangoJSONEncoder))
             for account_id, event in events
         ]
     )
@@ -42,12 +40,12 @@ def publish_resource_change(account_ids: Iterable[UUID], resource: str) -> None:
 
 def close_sockets(account_id: UUID) -> None:
     """Close the account's sockets after commit. Only those with a valid session can reconnect."""
-    send_after_commit([(account_id, {"type": "close_socket"})])
+    send_after_commit([(str(account_id), None)])
 
 
-def send_after_commit(messages: list[tuple[UUID, dict[str, str]]]) -> None:
-    if messages:
-        transaction.on_commit(lambda: send_and_wait(messages), robust=True)
+def send_after_commit(frames: list[tuple[str, Frame]]) -> None:
+    if frames:
+        transaction.on_commit(lambda: send_and_wait(frames), robust=True)
 
 
 @cache
@@ -58,14 +56,13 @@ def get_publisher_loop(process_id: int) -> asyncio.AbstractEventLoop:
     return loop
 
 
-def send_and_wait(messages: list[tuple[UUID, dict[str, str]]]) -> None:
-    asyncio.run_coroutine_threadsafe(
-        send_to_groups(messages), get_publisher_loop(os.getpid())
-    ).result()
+def send_and_wait(frames: list[tuple[str, Frame]]) -> None:
+    asyncio.run_coroutine_threadsafe(send_frames(frames), get_publisher_loop(os.getpid())).result()
 
 
-async def send_to_groups(messages: list[tuple[UUID, dict[str, str]]]) -> None:
+async def send_frames(frames: list[tuple[str, Frame]]) -> None:
     channel_layer = channel_layers[DEFAULT_CHANNEL_LAYER]
-    for account_id, message in messages:
+    for start_index in range(0, len(frames), FRAMES_PER_MESSAGE):
+        batch = frames[start_index : start_index + FRAMES_PER_MESSAGE]
         async with asyncio.timeout(SEND_TIMEOUT_SECONDS):
-            await channel_layer.group_send(get_group_name(account_id), message)
+            await channel_layer.group_send(GROUP_NAME, {"frames": batch})
