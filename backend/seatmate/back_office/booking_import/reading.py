@@ -2,6 +2,7 @@
 
 import csv
 import re
+import zlib
 from collections.abc import Collection, Iterator, Sequence
 from io import BytesIO, StringIO
 from itertools import islice
@@ -19,6 +20,8 @@ MAX_ROW_COUNT = 50_000
 MAX_ROWS_ABOVE_HEADER = 20
 FORMAT_ERROR = "The file is not an XLSX workbook, or a CSV file in UTF-8 or Windows-1252."
 ROW_COUNT_ERROR = f"The file has more than {MAX_ROW_COUNT:,} rows. Split it by tour."
+# A non-empty cell beyond column BZ or row 99,999.
+DISTANT_CELL_PATTERN = re.compile(rb' r="((?:[C-Z][A-Z]|[A-Z]{3})\d+|[A-Z]+\d{6,})"[^/>]*>(?!</)')
 
 NumberedRow = tuple[int, dict[str, Any]]
 
@@ -34,7 +37,7 @@ def read_rows(file: IO[bytes], column_names: Collection[str]) -> list[NumberedRo
         )
         header = find_header(non_empty_rows, column_names)
         data_rows = list(islice(non_empty_rows, MAX_ROW_COUNT + 1))
-    except (BadZipFile, CalamineError, csv.Error) as error:
+    except (BadZipFile, CalamineError, csv.Error, RuntimeError, zlib.error) as error:
         raise BookingFileError(f"{FORMAT_ERROR} ({error})") from error
     if not data_rows:
         raise BookingFileError("The file has no rows below its header.")
@@ -43,14 +46,22 @@ def read_rows(file: IO[bytes], column_names: Collection[str]) -> list[NumberedRo
     return [(number, name_cells(number, cells, header)) for number, cells in data_rows]
 
 
-def read_workbook(content: bytes) -> Iterator[Sequence[Any]]:
-    if (
-        sum(member.file_size for member in ZipFile(BytesIO(content)).infolist())
-        > MAX_UNPACKED_BYTES
-    ):
+def validate_workbook_size(archive: ZipFile) -> None:
+    if sum(member.file_size for member in archive.infolist()) > MAX_UNPACKED_BYTES:
         raise BookingFileError(
             f"The workbook unpacks to over {MAX_UNPACKED_BYTES // 1_000_000} MB."
         )
+    # Calamine allocates the whole rectangle around the cells, and aborts if that fails.
+    for name in archive.namelist():
+        if match := DISTANT_CELL_PATTERN.search(archive.read(name)):
+            raise BookingFileError(
+                f"Cell {match[1].decode()} is beyond column BZ or row 99,999. "
+                "Delete it, or split the file."
+            )
+
+
+def read_workbook(content: bytes) -> Iterator[Sequence[Any]]:
+    validate_workbook_size(ZipFile(BytesIO(content)))
     workbook = CalamineWorkbook.from_filelike(BytesIO(content))
     sheets = [
         sheet for sheet in map(workbook.get_sheet_by_name, workbook.sheet_names) if sheet.height

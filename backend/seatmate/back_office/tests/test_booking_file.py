@@ -59,6 +59,7 @@ REFUSED_FILES = {
     ),
     "Row 6, column seat: The row repeats": encode_csv([*SAMPLE_ROWS, DATA_ROWS[0]]),
     "no rows below its header": encode_csv([HEADER]),
+    "Cell XFD6 is beyond column BZ": encode_workbook([*SAMPLE_ROWS, [None] * 16_383 + ["x"]]),
     "no header row": b"%PDF-1.7",
     "larger than 30 MB": bytes(30_000_001),
     "more than 50,000 rows": encode_csv([HEADER] + [["x"]] * 50_001),
