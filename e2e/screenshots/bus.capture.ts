@@ -21,10 +21,10 @@ defineCapture('bus', async ({ phone, demo, t, captureScreen }) => {
   await captureScreen('bus-expanded-approximate');
   await phone.setSwitch('Location', 'Unavailable');
   await phone.pressControl(/Lake Garda/);
-  await phone.pressControl(/Golden Prague/);
+  await phone.pressControl(/Golden Prague/, 'radio');
   await captureScreen('bus-upcoming-unavailable');
   await phone.pressControl(/Golden Prague/);
-  await phone.pressControl(/Tuscan/);
+  await phone.pressControl(/Tuscan/, 'radio');
   await captureScreen('bus-no-meeting');
 });
 

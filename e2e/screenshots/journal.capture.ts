@@ -16,7 +16,7 @@ defineCapture('journal', async ({ phone, demo, t, captureScreen }) => {
   await phone.pressControl(t('common.back'));
   await phone.pressControl(/Lake Garda/);
   await captureScreen('journal-trip-picker');
-  await phone.pressControl(/Golden Prague/);
+  await phone.pressControl(/Golden Prague/, 'radio');
   await phone.getText(t('trips.chooseTrip')).waitFor({ state: 'hidden' });
   await captureScreen('journal-not-open');
 });

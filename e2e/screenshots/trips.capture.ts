@@ -49,6 +49,8 @@ defineCapture('documents', async ({ phone, demo, t, captureScreen }) => {
   await phone.launchApp();
   await phone.pressControl(t('trips.segments.history'), 'radio');
   await phone.pressControl(/Tuscan/);
+  // A past trip opens on its journal, whose first row leads to the trip.
+  await phone.pressControl(/Tuscan/);
   await phone.pressControl(new RegExp(t('documents.title')));
   await phone.pressControl(/Booking confirmation/);
   await captureScreen('documents-viewer-failed');
