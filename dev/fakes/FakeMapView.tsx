@@ -2,10 +2,8 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type Coordinates, getBounds } from '../../src/lib/coordinates';
-import { type MapViewProps, MIN_SPAN_DEGREES } from '../../src/services/mapView';
+import { getEdgePadding, type MapViewProps, MIN_SPAN_DEGREES } from '../../src/services/mapView';
 import { SchematicStreets } from './SchematicStreets';
-
-const EDGE_PADDING = { x: 90, y: 56 };
 
 /** An equirectangular projection that fits `points` into the uncovered part of the view. */
 function createProjection(
@@ -19,12 +17,15 @@ function createProjection(
     lon: (southWest.lon + northEast.lon) / 2,
   };
   const longitudeRatio = Math.cos((center.lat * Math.PI) / 180);
+  const padding = getEdgePadding(height - top - bottom);
+  const fitHeight = height - top - bottom - padding.top - padding.bottom;
   const scaleY = Math.min(
-    Math.max(width - 2 * EDGE_PADDING.x, 40) / ((northEast.lon - southWest.lon) * longitudeRatio),
-    Math.max(height - top - bottom - 2 * EDGE_PADDING.y, 40) / (northEast.lat - southWest.lat),
+    Math.max(width - padding.left - padding.right, 40) /
+      ((northEast.lon - southWest.lon) * longitudeRatio),
+    Math.max(fitHeight, 40) / (northEast.lat - southWest.lat),
   );
   const scaleX = scaleY * longitudeRatio;
-  const origin = { x: width / 2, y: (height + top - bottom) / 2 - 8 };
+  const origin = { x: width / 2, y: top + padding.top + fitHeight / 2 };
   return {
     toOffset: ({ lat, lon }: Coordinates) => ({
       left: origin.x + (lon - center.lon) * scaleX,

@@ -25,3 +25,14 @@ export interface MapViewProps {
   isDark: boolean;
   onPress?(coordinates: Coordinates): void;
 }
+
+// Leaves room for a pin and its label, and below them for the recentre button.
+const EDGE_PADDING = { top: 56, right: 90, bottom: 112, left: 90 };
+const MAX_PADDING_RATIO = 0.6;
+
+/** Google Maps on Android throws if the padding leaves no area for the fitted bounds. */
+export function getEdgePadding(visibleHeight: number): typeof EDGE_PADDING {
+  const { top, bottom } = EDGE_PADDING;
+  const scale = Math.min(1, (visibleHeight * MAX_PADDING_RATIO) / (top + bottom));
+  return { ...EDGE_PADDING, top: Math.floor(top * scale), bottom: Math.floor(bottom * scale) };
+}

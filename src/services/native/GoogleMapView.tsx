@@ -1,25 +1,15 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import MapView, { type EdgePadding, type LatLng, Marker, PROVIDER_GOOGLE } from 'react-native-maps';
+import MapView, { type LatLng, Marker, PROVIDER_GOOGLE } from 'react-native-maps';
 
 import { type Coordinates, getBounds } from '../../lib/coordinates';
-import { type MapMarker, type MapViewProps, MIN_SPAN_DEGREES } from '../mapView';
+import { getEdgePadding, type MapMarker, type MapViewProps, MIN_SPAN_DEGREES } from '../mapView';
 
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
-// Leaves room for a pin and its label.
-const EDGE_PADDING = { top: 30, right: 90, bottom: 56, left: 90 };
-const MAX_PADDING_RATIO = 0.6;
 const MARKER_RENDER_DURATION_MS = 600;
 
 function toLatLng({ lat, lon }: Coordinates): LatLng {
   return { latitude: lat, longitude: lon };
-}
-
-/** Google Maps on Android throws if the padding leaves no area for the fitted bounds. */
-function getEdgePadding(visibleHeight: number): EdgePadding {
-  const { top, bottom } = EDGE_PADDING;
-  const scale = Math.min(1, (visibleHeight * MAX_PADDING_RATIO) / (top + bottom));
-  return { ...EDGE_PADDING, top: Math.floor(top * scale), bottom: Math.floor(bottom * scale) };
 }
 
 function ViewMarker({ marker, zIndex }: { marker: MapMarker; zIndex: number }) {
