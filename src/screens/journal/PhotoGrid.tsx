@@ -26,29 +26,44 @@ interface PhotoGridProps {
   isEditable: boolean;
 }
 
-function UploadBadge({ photoKey }: { photoKey: string }) {
+interface PhotoCellProps {
+  day: JournalDay;
+  photoKey: string;
+  index: number;
+  photoCount: number;
+}
+
+function PhotoCell({ day, photoKey, index, photoCount }: PhotoCellProps) {
   const { t } = useTranslation();
-  const status = useAppSelector(state => state.photoUploads[photoKey]?.status);
+  const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
+  const status = useAppSelector(state => state.photoUploads[photoKey]?.status ?? 'synced');
   const isOnline = useAppSelector(selectIsOnline);
+  const statusLabels = {
+    pending: t(isOnline ? 'journal.uploading' : 'journal.waiting'),
+    rejected: t('journal.uploadRejected'),
+    synced: undefined,
+  };
   return (
-    <View style={styles.badge}>
-      {status === 'pending' && (
-        <Badge
-          tone="surface"
-          icon="cloud-upload-outline"
-          label={t(isOnline ? 'journal.uploading' : 'journal.waiting')}
-        />
-      )}
-      {status === 'rejected' && <Badge tone="danger" label={t('journal.uploadRejected')} />}
-    </View>
+    <Touchable
+      aria-label={t('journal.photoPosition', { position: index + 1, total: photoCount })}
+      accessibilityHint={statusLabels[status]}
+      onPress={() => navigation.navigate('PhotoViewer', { ...day, photoIndex: index })}
+      style={[styles.cell, isNarrow && styles.wideCell]}>
+      <Photo photoKey={photoKey} size="thumbnail" />
+      <View style={styles.badge}>
+        {status === 'pending' && (
+          <Badge tone="surface" icon="cloud-upload-outline" label={statusLabels.pending} />
+        )}
+        {status === 'rejected' && <Badge tone="danger" label={statusLabels.rejected} />}
+      </View>
+    </Touchable>
   );
 }
 
 export function PhotoGrid({ day, photos, isEditable }: PhotoGridProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const isNarrow = useIsNarrow();
   const [activeSource, setActiveSource] = useState<PhotoSource>();
   const [errorMessage, setErrorMessage] = useState<string>();
 
@@ -75,14 +90,13 @@ export function PhotoGrid({ day, photos, isEditable }: PhotoGridProps) {
         />
         <View style={styles.grid}>
           {photos.map(({ key }, index) => (
-            <Touchable
+            <PhotoCell
               key={key}
-              aria-label={t('journal.photoPosition', { position: index + 1, total: photos.length })}
-              onPress={() => navigation.navigate('PhotoViewer', { ...day, photoIndex: index })}
-              style={[styles.cell, isNarrow && styles.wideCell]}>
-              <Photo photoKey={key} size="thumbnail" />
-              <UploadBadge photoKey={key} />
-            </Touchable>
+              day={day}
+              photoKey={key}
+              index={index}
+              photoCount={photos.length}
+            />
           ))}
         </View>
       </View>
