@@ -97,6 +97,9 @@ for (const timezoneId of ['America/Los_Angeles', 'Pacific/Auckland']) {
   test.describe(`on a phone in ${timezoneId}`, () => {
     test.use({ timezoneId });
 
+    // A second refresh can still be inside the route handler when the test ends.
+    test.afterEach(({ page }) => page.unrouteAll({ behavior: 'ignoreErrors' }));
+
     test("the rows have the trip's own dates", async ({ phone, demo }) => {
       await phone.page.route('**/api/v1/trips', async route => {
         const [trip] = await (await route.fetch()).json();
