@@ -9,7 +9,7 @@ import { StatusBanner } from '../../components/StatusBanner';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useAppSelector } from '../../hooks/useStore';
-import { DAY_MS, getDeviceDate } from '../../lib/calendar';
+import { countDaysBetween, getDeviceDate } from '../../lib/calendar';
 import { formatDeviceTime } from '../../lib/formatting';
 import { createThemedStyles } from '../../theme/theme';
 import { maxFontScales, radii, sizes, spacing } from '../../theme/tokens';
@@ -25,7 +25,7 @@ export function BusHeader({ trip, now, onChooseTrip }: BusHeaderProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const checkedAt = useAppSelector(state => state.trips.checkedAt) ?? now;
-  const dayCount = (Date.parse(getDeviceDate(now)) - Date.parse(getDeviceDate(checkedAt))) / DAY_MS;
+  const dayCount = countDaysBetween(getDeviceDate(checkedAt), getDeviceDate(now));
   return (
     <View pointerEvents="box-none" style={[styles.header, { paddingTop: insets.top + spacing.md }]}>
       <StatusBanner
