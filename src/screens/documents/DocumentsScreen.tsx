@@ -1,12 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { SectionList } from 'react-native';
 
-import { CardRow } from '../../components/CardRow';
+import { CardSectionList } from '../../components/CardSectionList';
 import { EmptyState } from '../../components/EmptyState';
 import { MissingContentScreen } from '../../components/MissingContentScreen';
 import { Screen } from '../../components/Screen';
-import { SectionHeader } from '../../components/SectionHeader';
-import { useContentStyle } from '../../hooks/useContentStyle';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/types';
@@ -18,35 +15,22 @@ const DOCUMENT_TYPES = ['confirmation', 'voucher', 'other'] as const;
 
 export function DocumentsScreen({ route }: ScreenProps<'Documents'>) {
   const { t } = useTranslation();
-  const contentStyle = useContentStyle(0);
   const refreshControl = useRefreshControl(tripsResource);
   const trip = useAppSelector(state => selectTrip(state, route.params.tripId));
 
   if (!trip) {
     return <MissingContentScreen />;
   }
-  const sections = DOCUMENT_TYPES.map(key => ({
-    key,
-    data: trip.documents.filter(document => document.type === key),
+  const sections = DOCUMENT_TYPES.map(type => ({
+    key: t(`documents.types.${type}`),
+    data: trip.documents.filter(document => document.type === type),
   })).filter(section => section.data.length > 0);
 
   return (
     <Screen title={t('documents.title')} subtitle={trip.title} exit="back" tripId={trip.id}>
-      <SectionList
+      <CardSectionList
         sections={sections}
-        stickySectionHeadersEnabled={false}
-        renderSectionHeader={({ section }) => (
-          <SectionHeader
-            title={t(`documents.types.${section.key}`)}
-            isFirst={section.key === sections[0]?.key}
-          />
-        )}
-        renderItem={({ item, index, section }) => (
-          <CardRow index={index} rowCount={section.data.length}>
-            <DocumentRow document={item} />
-          </CardRow>
-        )}
-        contentContainerStyle={contentStyle}
+        renderRow={document => <DocumentRow document={document} />}
         refreshControl={refreshControl}
         ListEmptyComponent={
           <EmptyState

@@ -1,12 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { SectionList } from 'react-native';
 
-import { CardRow } from '../../components/CardRow';
+import { CardSectionList } from '../../components/CardSectionList';
 import { EmptyState } from '../../components/EmptyState';
 import { ResourceFallback } from '../../components/ResourceFallback';
 import { Screen } from '../../components/Screen';
-import { SectionHeader } from '../../components/SectionHeader';
-import { useContentStyle } from '../../hooks/useContentStyle';
 import { useNow } from '../../hooks/useNow';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useAppSelector } from '../../hooks/useStore';
@@ -19,7 +16,6 @@ import { MessageRow } from './MessageRow';
 export function MessagesScreen() {
   const { t } = useTranslation();
   const today = getDeviceDate(useNow());
-  const contentStyle = useContentStyle(0);
   const refreshControl = useRefreshControl(messagesResource);
   const isLoaded = useAppSelector(state => state.messages.data !== null);
   const unreadCount = useAppSelector(selectUnreadCount);
@@ -32,18 +28,9 @@ export function MessagesScreen() {
       title={t('messages.title')}
       subtitle={unreadCount > 0 ? t('messages.unreadCount', { unreadCount }) : undefined}
       exit="back">
-      <SectionList
+      <CardSectionList
         sections={sections}
-        stickySectionHeadersEnabled={false}
-        renderSectionHeader={({ section }) => (
-          <SectionHeader title={section.key} isFirst={section.key === sections[0]?.key} />
-        )}
-        renderItem={({ item, index, section }) => (
-          <CardRow index={index} rowCount={section.data.length}>
-            <MessageRow message={item} />
-          </CardRow>
-        )}
-        contentContainerStyle={contentStyle}
+        renderRow={message => <MessageRow message={message} />}
         refreshControl={refreshControl}
         ListEmptyComponent={
           isLoaded ? (

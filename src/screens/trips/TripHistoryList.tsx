@@ -1,14 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { SectionList } from 'react-native';
 
 import type { Trip } from '../../api/trips';
 import { Button } from '../../components/Button';
-import { CardRow } from '../../components/CardRow';
+import { CardSectionList } from '../../components/CardSectionList';
 import { EmptyState } from '../../components/EmptyState';
-import { SectionHeader } from '../../components/SectionHeader';
 import { TripListItem } from '../../components/TripListItem';
-import { useContentStyle } from '../../hooks/useContentStyle';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { groupIntoSections } from '../../lib/sections';
 import { tripsResource } from '../../store/trips/resource';
@@ -21,30 +18,22 @@ interface TripHistoryListProps {
 export function TripHistoryList({ trips }: TripHistoryListProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const contentStyle = useContentStyle(0);
   const refreshControl = useRefreshControl(tripsResource);
   const sections = groupIntoSections([...trips].reverse(), trip => trip.startDate.slice(0, 4));
 
   return (
-    <SectionList
+    <CardSectionList
       sections={sections}
-      stickySectionHeadersEnabled={false}
-      renderSectionHeader={({ section }) => (
-        <SectionHeader title={section.key} isFirst={section.key === sections[0]?.key} />
+      renderRow={trip => (
+        <TripListItem
+          trip={trip}
+          onPress={() =>
+            navigation.navigate(trip.status === 'cancelled' ? 'TripDetail' : 'TripJournal', {
+              tripId: trip.id,
+            })
+          }
+        />
       )}
-      renderItem={({ item, index, section }) => (
-        <CardRow index={index} rowCount={section.data.length}>
-          <TripListItem
-            trip={item}
-            onPress={() =>
-              navigation.navigate(item.status === 'cancelled' ? 'TripDetail' : 'TripJournal', {
-                tripId: item.id,
-              })
-            }
-          />
-        </CardRow>
-      )}
-      contentContainerStyle={contentStyle}
       refreshControl={refreshControl}
       ListEmptyComponent={
         <EmptyState
